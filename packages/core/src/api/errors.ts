@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import { authErrorStatuses } from './auth';
+import { examErrorStatuses } from './exams';
+
+/** Every error code of the API, with its HTTP status. */
+export const ERROR_STATUSES = {
+  invalid_input: 400,
+  invalid_reference: 400,
+  unknown_subject: 400,
+  unknown_topic: 400,
+  unauthenticated: 401,
+  forbidden: 403,
+  not_found: 404,
+  conflict: 409,
+  too_large: 413,
+  rate_limited: 429,
+  internal_error: 500,
+  ...authErrorStatuses,
+  ...examErrorStatuses,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;
+
+export const errorBodySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  details: z.record(z.string(), z.unknown()),
+});
+export type ErrorBody = z.output<typeof errorBodySchema>;

@@ -1,0 +1,330 @@
+CREATE TYPE "public"."code_purpose" AS ENUM('invite', 'reset');--> statement-breakpoint
+CREATE TYPE "public"."exam_track" AS ENUM('LGS', 'YKS');--> statement-breakpoint
+CREATE TYPE "public"."exam_type" AS ENUM('LGS', 'TYT', 'AYT');--> statement-breakpoint
+CREATE TYPE "public"."study_field" AS ENUM('SAY', 'EA', 'SOZ');--> statement-breakpoint
+CREATE TYPE "public"."locale" AS ENUM('tr', 'en');--> statement-breakpoint
+CREATE TYPE "public"."user_role" AS ENUM('student', 'parent', 'teacher', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."score_type" AS ENUM('LGS', 'TYT', 'SAY', 'EA', 'SOZ');--> statement-breakpoint
+CREATE TABLE "account_codes" (
+	"user_id" uuid NOT NULL,
+	"purpose" "code_purpose" NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "account_codes_user_id_purpose_pk" PRIMARY KEY("user_id","purpose"),
+	CONSTRAINT "account_codes_hash_key" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "account_codes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attempt_counters" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "attempt_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "credentials" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"password_hash" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "credentials" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "refresh_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"predecessor_hash" text
+);
+--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_used_token_hash" text,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "subjects" (
+	"id" text PRIMARY KEY NOT NULL,
+	"exam_type" "exam_type" NOT NULL,
+	"name" text NOT NULL,
+	"question_count" integer NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "subjects" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "topics" (
+	"id" text PRIMARY KEY NOT NULL,
+	"institution_id" uuid,
+	"subject_id" text NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "topics_subject_key" UNIQUE("id","subject_id")
+);
+--> statement-breakpoint
+ALTER TABLE "topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "exam_averages" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"class_id" uuid,
+	"subject_id" text,
+	"average_net" numeric(6, 2) NOT NULL,
+	"result_count" integer NOT NULL,
+	CONSTRAINT "exam_averages_key" UNIQUE NULLS NOT DISTINCT("exam_id","class_id","subject_id")
+);
+--> statement-breakpoint
+ALTER TABLE "exam_averages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "exam_sections" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"question_count" integer NOT NULL,
+	"general_average_net" numeric(6, 2),
+	CONSTRAINT "exam_sections_exam_id_subject_id_pk" PRIMARY KEY("exam_id","subject_id"),
+	CONSTRAINT "exam_sections_question_count_key" UNIQUE("exam_id","subject_id","question_count"),
+	CONSTRAINT "exam_sections_has_questions" CHECK ("exam_sections"."question_count" > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "exam_sections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "exams" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"type" "exam_type" NOT NULL,
+	"publisher" text NOT NULL,
+	"date" date NOT NULL,
+	"published" boolean DEFAULT false NOT NULL,
+	"ranks_published" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "exams_institution_key" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "exams" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "institutions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"messaging_allowed" boolean DEFAULT false NOT NULL,
+	"whatsapp_allowed" boolean DEFAULT false NOT NULL,
+	"attendance_approval_required" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "institutions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "terms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	CONSTRAINT "terms_institution_key" UNIQUE("institution_id","id"),
+	CONSTRAINT "terms_date_order" CHECK ("terms"."start_date" <= "terms"."end_date")
+);
+--> statement-breakpoint
+ALTER TABLE "terms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "class_teachers" (
+	"institution_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"teacher_id" uuid NOT NULL,
+	CONSTRAINT "class_teachers_teacher_id_class_id_pk" PRIMARY KEY("teacher_id","class_id")
+);
+--> statement-breakpoint
+ALTER TABLE "class_teachers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "classes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"grade_level" integer NOT NULL,
+	"exam_track" "exam_track" NOT NULL,
+	CONSTRAINT "classes_institution_key" UNIQUE("institution_id","id"),
+	CONSTRAINT "classes_name_key" UNIQUE("institution_id","name")
+);
+--> statement-breakpoint
+ALTER TABLE "classes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "parent_children" (
+	"institution_id" uuid NOT NULL,
+	"parent_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	CONSTRAINT "parent_children_parent_id_student_id_pk" PRIMARY KEY("parent_id","student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "parent_children" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"role" "user_role" NOT NULL,
+	"is_guidance" boolean DEFAULT false NOT NULL,
+	"full_name" text NOT NULL,
+	"search_name" text NOT NULL,
+	"email" text,
+	"phone" text,
+	"class_id" uuid,
+	"student_number" text,
+	"exam_track" "exam_track",
+	"study_field" "study_field",
+	"locale" "locale" DEFAULT 'tr' NOT NULL,
+	"notifications_enabled" boolean DEFAULT true NOT NULL,
+	"activated_at" timestamp with time zone,
+	"deactivated_at" timestamp with time zone,
+	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "users_email_key" UNIQUE("email"),
+	CONSTRAINT "users_institution_key" UNIQUE("institution_id","id"),
+	CONSTRAINT "users_student_number_key" UNIQUE("student_number","institution_id"),
+	CONSTRAINT "users_class_only_for_students" CHECK ("users"."role" = 'student' or "users"."class_id" is null),
+	CONSTRAINT "users_guidance_only_for_teachers" CHECK ("users"."role" = 'teacher' or not "users"."is_guidance")
+);
+--> statement-breakpoint
+ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "exam_results" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"class_id" uuid,
+	"correct" integer NOT NULL,
+	"wrong" integer NOT NULL,
+	"blank" integer NOT NULL,
+	"total_net" numeric(6, 2) NOT NULL,
+	"is_partial" boolean NOT NULL,
+	CONSTRAINT "exam_results_pk" PRIMARY KEY("student_id","exam_id","institution_id")
+);
+--> statement-breakpoint
+ALTER TABLE "exam_results" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "result_ranks" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"class_rank" integer NOT NULL,
+	"class_size" integer NOT NULL,
+	CONSTRAINT "result_ranks_pk" PRIMARY KEY("exam_id","student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "result_ranks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "result_scores" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"score_type" "score_type" NOT NULL,
+	"score" numeric(8, 4),
+	"class_rank" integer,
+	"institution_rank" integer,
+	"district_rank" integer,
+	"province_rank" integer,
+	"general_rank" integer,
+	CONSTRAINT "result_scores_pk" PRIMARY KEY("student_id","exam_id","score_type")
+);
+--> statement-breakpoint
+ALTER TABLE "result_scores" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "result_subjects" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"question_count" integer NOT NULL,
+	"correct" integer NOT NULL,
+	"wrong" integer NOT NULL,
+	"blank" integer NOT NULL,
+	"net" numeric(6, 2) NOT NULL,
+	CONSTRAINT "result_subjects_pk" PRIMARY KEY("student_id","exam_id","subject_id"),
+	CONSTRAINT "result_subjects_count_sum" CHECK (least("result_subjects"."correct", "result_subjects"."wrong", "result_subjects"."blank") >= 0
+        and "result_subjects"."correct" + "result_subjects"."wrong" + "result_subjects"."blank" = "result_subjects"."question_count")
+);
+--> statement-breakpoint
+ALTER TABLE "result_subjects" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "result_topics" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"topic_id" text NOT NULL,
+	"correct" integer NOT NULL,
+	"wrong" integer NOT NULL,
+	"blank" integer NOT NULL,
+	"net" numeric(6, 2) NOT NULL,
+	CONSTRAINT "result_topics_pk" PRIMARY KEY("student_id","exam_id","topic_id"),
+	CONSTRAINT "result_topics_has_questions" CHECK (least("result_topics"."correct", "result_topics"."wrong", "result_topics"."blank") >= 0
+        and "result_topics"."correct" + "result_topics"."wrong" + "result_topics"."blank" > 0)
+);
+--> statement-breakpoint
+ALTER TABLE "result_topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topics" ADD CONSTRAINT "topics_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_averages" ADD CONSTRAINT "exam_averages_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_averages" ADD CONSTRAINT "exam_averages_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_sections" ADD CONSTRAINT "exam_sections_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_sections" ADD CONSTRAINT "exam_sections_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exams" ADD CONSTRAINT "exams_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terms" ADD CONSTRAINT "terms_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_teachers" ADD CONSTRAINT "class_teachers_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_teachers" ADD CONSTRAINT "class_teachers_teacher_fk" FOREIGN KEY ("institution_id","teacher_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "classes" ADD CONSTRAINT "classes_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_children" ADD CONSTRAINT "parent_children_parent_fk" FOREIGN KEY ("institution_id","parent_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parent_children" ADD CONSTRAINT "parent_children_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_results" ADD CONSTRAINT "exam_results_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_results" ADD CONSTRAINT "exam_results_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "exam_results" ADD CONSTRAINT "exam_results_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_ranks" ADD CONSTRAINT "result_ranks_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_scores" ADD CONSTRAINT "result_scores_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_subjects" ADD CONSTRAINT "result_subjects_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_subjects" ADD CONSTRAINT "result_subjects_section_fk" FOREIGN KEY ("exam_id","subject_id","question_count") REFERENCES "public"."exam_sections"("exam_id","subject_id","question_count") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_subject_fk" FOREIGN KEY ("student_id","exam_id","subject_id") REFERENCES "public"."result_subjects"("student_id","exam_id","subject_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "topics_institution_index" ON "topics" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date","created_at");--> statement-breakpoint
+CREATE INDEX "class_teachers_class_index" ON "class_teachers" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "parent_children_student_index" ON "parent_children" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "users_class_index" ON "users" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "exam_results_exam_index" ON "exam_results" USING btree ("exam_id","student_id");--> statement-breakpoint
+CREATE INDEX "exam_results_class_index" ON "exam_results" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "result_subjects_section_index" ON "result_subjects" USING btree ("exam_id","subject_id","student_id");--> statement-breakpoint
+CREATE VIEW "public"."result_summaries" WITH (security_invoker = true) AS (
+  select results.student_id, results.class_id, results.exam_id,
+    exams.title, exams.type, exams.publisher, exams.date, exams.created_at, exams.published,
+    results.correct, results.wrong, results.blank, results.total_net, results.is_partial,
+    case when is_comparable then results.total_net - lag(results.total_net) over history end as net_change,
+    case when is_comparable then averages.average_net - lag(averages.average_net) over history end as average_change
+  from exam_results as results
+  join exams on exams.id = results.exam_id
+  cross join lateral (select exams.published and not results.is_partial as is_comparable) as comparability
+  left join exam_averages as averages on averages.exam_id = results.exam_id
+    and averages.class_id is null and averages.subject_id is null
+    and averages.result_count >= 5
+  window history as (
+    partition by results.student_id, exams.type, is_comparable order by exams.date, exams.created_at)
+);--> statement-breakpoint
+CREATE POLICY "allow_select" ON "subjects" AS PERMISSIVE FOR SELECT TO "app_user" USING (true);--> statement-breakpoint
+CREATE POLICY "allow_select" ON "topics" AS PERMISSIVE FOR SELECT TO "app_user" USING ("topics"."institution_id" is null or "topics"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "topics"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "exam_averages" AS PERMISSIVE FOR SELECT TO "app_user" USING ("exam_averages"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]) and ("exam_averages"."result_count" >= 5
+        or ((select app.get_user_role()) = 'teacher' and "exam_averages"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "exam_averages" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exam_averages"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "exam_sections" AS PERMISSIVE FOR SELECT TO "app_user" USING ("exam_sections"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "exam_sections" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exam_sections"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "exams" AS PERMISSIVE FOR SELECT TO "app_user" USING ("exams"."published" and "exams"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "exams" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exams"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "institutions" AS PERMISSIVE FOR SELECT TO "app_user" USING ("institutions"."id" = (select app.get_institution_id()));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "institutions" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "institutions"."id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "terms" AS PERMISSIVE FOR SELECT TO "app_user" USING ("terms"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "terms" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "terms"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "class_teachers" AS PERMISSIVE FOR SELECT TO "app_user" USING ("class_teachers"."class_id" = any((select app.get_visible_class_ids())::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "class_teachers" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "class_teachers"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "classes" AS PERMISSIVE FOR SELECT TO "app_user" USING ("classes"."id" = any((select app.get_visible_class_ids())::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "classes" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "classes"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "parent_children" AS PERMISSIVE FOR SELECT TO "app_user" USING ("parent_children"."parent_id" = (select app.get_user_id()));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "parent_children" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "parent_children"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "users" AS PERMISSIVE FOR SELECT TO "app_user" USING ("users"."id" = (select app.get_user_id()) or "users"."id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "users" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "users"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "exam_results" AS PERMISSIVE FOR SELECT TO "app_user" USING ("exam_results"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "exam_results"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "exam_results" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exam_results"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "result_ranks" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_ranks"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_ranks"."exam_id" = any((select app.get_published_exam_ids(true))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "result_ranks" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "result_ranks"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "result_scores" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_scores"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_scores"."exam_id" = any((select app.get_published_exam_ids(true))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "result_scores" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "result_scores"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "result_subjects" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_subjects"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_subjects"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "result_subjects" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "result_subjects"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "result_topics" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_topics"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_topics"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "result_topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "result_topics"."institution_id" = (select app.get_institution_id())));

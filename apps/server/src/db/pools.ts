@@ -1,0 +1,56 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** A pool, a connection or a transaction. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+
+export interface DatabasePools {
+  /** Connects as `app_anonymous`, which can read no table. Use it through `runUserTransaction`. */
+  requestPool: pg.Pool;
+  ownerPool: pg.Pool;
+  /** Bypasses row-level security: for migrations, sign-in and jobs only. */
+  ownerDb: Database;
+  close(): Promise<void>;
+}
+
+export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
+  return drizzle(client, { casing: 'snake_case' });
+}
+
+function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
+  const logError = (error: Error): void =>
+    logger.warn({ reason: error.message }, 'database connection failed');
+  // An `error` event without a listener ends the process. The pool listens on idle clients only.
+  return new pg.Pool({ ...config, pipeline: true })
+    .on('error', logError)
+    .on('connect', (client) => client.on('error', logError));
+}
+
+export function createPools(databaseUrl: string, logger: Logger): DatabasePools {
+  const requestPool = createPool(
+    { connectionString: databaseUrl, options: '-c role=app_anonymous -c jit=off' },
+    logger,
+  );
+  const ownerPool = createPool({ connectionString: databaseUrl }, logger);
+  return {
+    requestPool,
+    ownerPool,
+    ownerDb: createDatabase(ownerPool),
+    close: async () => {
+      await Promise.all([requestPool.end(), ownerPool.end()]);
+    },
+  };
+}
+
+/** An `options` parameter in the database URL replaces the pool's own, and with it the restricted role. */
+export async function assertRestrictedRole(requestPool: pg.Pool): Promise<void> {
+  const { rows } = await requestPool.query<{ role: string }>('select current_user as role');
+  const role = rows[0]?.role;
+  if (role !== 'app_anonymous') {
+    throw new Error(
+      `request pool role must be app_anonymous, received ${role}; remove "options" from DATABASE_URL`,
+    );
+  }
+}

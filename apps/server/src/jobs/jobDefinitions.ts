@@ -1,0 +1,3 @@
+import type { JobDefinition } from './defineJob';
+
+export const JOB_DEFINITIONS: JobDefinition[] = [];

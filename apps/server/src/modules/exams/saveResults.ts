@@ -1,0 +1,111 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { chunk } from 'es-toolkit';
+import type { PublisherScore } from '@netrota/core/api/results';
+import { calculateNet, calculateTotalNet, countQuestions, sumAnswerCounts } from '@netrota/core/domain/net';
+import type { ResultCounts } from '@netrota/core/domain/resultValidation';
+import { isPartialResult, selectTakenSections } from '@netrota/core/domain/takenSections';
+import { equalsAny } from '../../db/expressions';
+import { insertRows } from '../../db/insertRows';
+import type { Database } from '../../db/pools';
+import type { UserTransaction } from '../../db/runUserTransaction';
+import { examResults, resultScores, resultSubjects, resultTopics } from '../../db/schema/results';
+import type { Student } from '../users/getVisibleStudent';
+import type { StoredExam } from './queries';
+import { refreshExamStatistics } from './statistics';
+
+// Other requests run between two batches.
+const RESULTS_PER_BATCH = 500;
+
+export interface StudentResult extends ResultCounts {
+  student: Pick<Student, 'id' | 'classId' | 'studyField'>;
+  /** When omitted, the stored scores are kept. */
+  scores?: PublisherScore[];
+}
+
+interface ResultRows {
+  result: typeof examResults.$inferInsert;
+  subjects: (typeof resultSubjects.$inferInsert)[];
+  topics: (typeof resultTopics.$inferInsert)[];
+  scores: (typeof resultScores.$inferInsert)[];
+}
+
+function createResultRows(
+  exam: StoredExam,
+  { student, subjects, topics, scores = [] }: StudentResult,
+): ResultRows {
+  const key = { institutionId: exam.institutionId, examId: exam.id, studentId: student.id };
+  const takenSubjects = selectTakenSections(subjects, exam.type, student.studyField);
+  const takenSubjectIds = takenSubjects.map((subject) => subject.subjectId);
+  return {
+    result: {
+      ...key,
+      ...sumAnswerCounts(takenSubjects),
+      classId: student.classId,
+      totalNet: calculateTotalNet(takenSubjects, exam.type),
+      isPartial: isPartialResult(takenSubjectIds, exam.type, student.studyField),
+    },
+    subjects: takenSubjects.map((subject) => ({
+      ...key,
+      ...subject,
+      questionCount: countQuestions(subject),
+      net: calculateNet(subject, exam.type),
+    })),
+    topics: topics
+      .filter((topic) => countQuestions(topic) > 0 && takenSubjectIds.includes(topic.subjectId))
+      .map((topic) => ({ ...key, ...topic, net: calculateNet(topic, exam.type) })),
+    scores: scores.map((score) => ({ ...key, ...score })),
+  };
+}
+
+// class_id is not updated: a correction keeps the class in which the student took the exam.
+const UPDATE_TOTALS = sql`on conflict on constraint exam_results_pk do update
+  set (correct, wrong, blank, total_net, is_partial)
+    = (excluded.correct, excluded.wrong, excluded.blank, excluded.total_net, excluded.is_partial)`;
+
+async function saveBatch(db: Database, exam: StoredExam, results: StudentResult[]): Promise<void> {
+  const rows = results.map((result) => createResultRows(exam, result));
+  const studentIds = results.map((result) => result.student.id);
+  const scoredStudentIds = results.filter((result) => result.scores).map((result) => result.student.id);
+
+  // Deleting a subject row cascades to its topic rows.
+  await db
+    .delete(resultSubjects)
+    .where(and(eq(resultSubjects.examId, exam.id), equalsAny(resultSubjects.studentId, studentIds)));
+  await db
+    .delete(resultScores)
+    .where(and(eq(resultScores.examId, exam.id), equalsAny(resultScores.studentId, scoredStudentIds)));
+  await insertRows(
+    db,
+    examResults,
+    rows.map((row) => row.result),
+    UPDATE_TOTALS,
+  );
+  await insertRows(
+    db,
+    resultSubjects,
+    rows.flatMap((row) => row.subjects),
+  );
+  await insertRows(
+    db,
+    resultTopics,
+    rows.flatMap((row) => row.topics),
+  );
+  await insertRows(
+    db,
+    resultScores,
+    rows.flatMap((row) => row.scores),
+  );
+}
+
+/**
+ * Creates or replaces whole results. The caller holds `lockExam` and has checked each result with
+ * `findResultProblem`.
+ */
+export async function saveResults(
+  { db }: UserTransaction,
+  exam: StoredExam,
+  results: StudentResult[],
+): Promise<void> {
+  for (const batch of chunk(results, RESULTS_PER_BATCH)) await saveBatch(db, exam, batch);
+  await refreshExamStatistics(db, exam);
+}

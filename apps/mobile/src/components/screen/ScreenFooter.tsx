@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { KEYBOARD_TOOLBAR_HEIGHT, SPACING } from '../../theme/metrics';
+import { createStyleHook } from '../../theme/useTheme';
+import { AppText } from '../AppText';
+import { Column } from '../Layout';
+import { useBottomInset } from './useBottomInset';
+
+/** The screen's main action, fixed below the content and above the keyboard. */
+export function ScreenFooter({ children, note }: { children: ReactNode; note?: string }): ReactNode {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  return (
+    <KeyboardStickyView offset={{ opened: bottomInset - KEYBOARD_TOOLBAR_HEIGHT }}>
+      <Column gap="sm" style={[styles.footer, { paddingBottom: bottomInset + SPACING.sm }]}>
+        {children}
+        {note ? (
+          <AppText variant="caption" align="center">
+            {note}
+          </AppText>
+        ) : null}
+      </Column>
+    </KeyboardStickyView>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,63 @@
+import type { DrawerContentComponentProps } from '@react-navigation/drawer';
+import LogOut from 'lucide-react-native/icons/log-out';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../components/AppText';
+import { Avatar } from '../components/Avatar';
+import { BrandMark } from '../components/BrandMark';
+import { CardList } from '../components/Card';
+import { IconTile } from '../components/IconTile';
+import { Column, Row } from '../components/Layout';
+import { ListRow } from '../components/ListRow';
+import { GradientBackground } from '../components/screen/GradientBackground';
+import { useSignOut } from '../components/useSignOut';
+import { useUser } from '../hooks/useUser';
+import { SPACING } from '../theme/metrics';
+import { joinDetails } from '../utils/joinDetails';
+
+export function DrawerContent({ navigation }: DrawerContentComponentProps): ReactNode {
+  const { t } = useTranslation();
+  const user = useUser();
+  const insets = useSafeAreaInsets();
+  const { requestSignOut, signOutSheet } = useSignOut();
+  return (
+    <Column isFlexible style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
+      <GradientBackground />
+      <ScrollView contentContainerStyle={styles.content}>
+        <Column gap="md">
+          <Avatar name={user.fullName} variant="primary" isLarge />
+          <Column>
+            <AppText variant="title">{user.fullName}</AppText>
+            <AppText color="onSurfaceMuted">
+              {joinDetails(
+                t(`roles.${user.isGuidance ? 'guidanceTeacher' : user.role}`),
+                user.institutionName,
+              )}
+            </AppText>
+          </Column>
+        </Column>
+        <Column isFlexible>
+          <CardList>
+            <ListRow
+              title={t('signOut')}
+              leading={<IconTile icon={LogOut} color="error" />}
+              onPress={() => {
+                navigation.closeDrawer();
+                requestSignOut();
+              }}
+            />
+          </CardList>
+        </Column>
+        <Row gap="sm">
+          <BrandMark size={28} />
+          <AppText variant="heading">{t('appName')}</AppText>
+        </Row>
+      </ScrollView>
+      {signOutSheet}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.xl, padding: SPACING.lg } });

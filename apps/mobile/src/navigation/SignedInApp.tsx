@@ -1,0 +1,33 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useState, type ReactNode } from 'react';
+import type { Profile } from '@netrota/core/api/auth';
+import { useServices } from '../hooks/useServices';
+import { UserContext } from '../hooks/useUser';
+import { examsScreens } from '../screens/exams/screens';
+import { resultsScreens } from '../screens/results/screens';
+import { createQueryClient } from '../services/queryClient';
+import { createPersistOptions } from '../services/queryPersistence';
+import { MainDrawer } from './MainDrawer';
+import { navigationRef, Stack } from './routes';
+import { useNavigationTheme } from './useNavigationTheme';
+
+/** Mounted once per user, so no cached query can reach the next user. */
+export function SignedInApp({ user }: { user: Profile }): ReactNode {
+  const services = useServices();
+  const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(() => createPersistOptions(services, user.id));
+  return (
+    <UserContext value={user}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+        <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Main" component={MainDrawer} />
+            {examsScreens}
+            {resultsScreens}
+          </Stack.Navigator>
+        </NavigationContainer>
+      </PersistQueryClientProvider>
+    </UserContext>
+  );
+}

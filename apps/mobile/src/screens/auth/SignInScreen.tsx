@@ -1,0 +1,79 @@
+import Ticket from 'lucide-react-native/icons/ticket';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { authRoutes } from '@netrota/core/api/auth';
+import { AppText } from '../../components/AppText';
+import { BrandMark } from '../../components/BrandMark';
+import { Button } from '../../components/Button';
+import { CardList } from '../../components/Card';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { EMAIL_INPUT, PASSWORD_INPUT } from '../../components/forms/inputPresets';
+import { IconTile } from '../../components/IconTile';
+import { Column } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenScroll } from '../../components/screen/ScreenScroll';
+import { useSignIn } from '../../hooks/queries/useAuth';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { assignErrorText } from '../../i18n/errorText';
+import type { ScreenProps } from '../../navigation/routes';
+import { hasErrorCode } from '../../services/RequestError';
+import { SPACING } from '../../theme/metrics';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
+  const { t } = useTranslation(['auth', 'common']);
+  const form = useSchemaForm(authRoutes.login.body, { email: '', password: '' });
+  const signIn = useSignIn();
+  const errorTexts = assignErrorText(signIn.error, { invalid_credentials: 'password' });
+  const submitForm = (): void => void form.handleSubmit((body) => signIn.mutate({ body }))();
+  const canRetry = hasErrorCode(signIn.error, 'timeout', 'connection_needed');
+
+  return (
+    <Screen>
+      <ScreenScroll>
+        <Column align="center" gap="xs" style={styles.brand}>
+          <BrandMark size={84} />
+          <AppText role="heading" variant="figure">
+            {t('common:appName')}
+          </AppText>
+          <AppText variant="paragraph" color="onSurfaceMuted" align="center">
+            {t('tagline')}
+          </AppText>
+        </Column>
+        <FormTextField {...EMAIL_INPUT} form={form} name="email" nextName="password" label={t('email')} />
+        <FormTextField
+          {...PASSWORD_INPUT}
+          form={form}
+          name="password"
+          label={t('password')}
+          error={errorTexts.password}
+          returnKeyType="go"
+          onSubmitEditing={submitForm}
+        />
+        {errorTexts.form && <Notice tone="error" text={errorTexts.form} />}
+        <Button
+          label={canRetry ? t('common:retry') : t('signIn')}
+          isBusy={signIn.isPending}
+          onPress={submitForm}
+        />
+        <Column style={styles.activationPrompt}>
+          <CardList>
+            <ListRow
+              title={t('activation.promptTitle')}
+              subtitle={t('activation.promptMessage')}
+              leading={<IconTile icon={Ticket} color="amber" />}
+              onPress={() => navigation.navigate('Activation')}
+            />
+          </CardList>
+        </Column>
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: SPACING.xxl, paddingBottom: SPACING.xl },
+  activationPrompt: { marginTop: 'auto' },
+});

@@ -1,0 +1,19 @@
+import type { Exam } from '@netrota/core/api/exams';
+import { Stack } from '../../navigation/routes';
+import { ResultEntryScreen } from './entry/ResultEntryScreen';
+import { ExamFormScreen } from './form/ExamFormScreen';
+import { ExamOverviewScreen } from './overview/ExamOverviewScreen';
+
+export type ExamsParamList = {
+  ExamForm: { exam?: Exam };
+  ExamOverview: { examId: string };
+  ResultEntry: { exam: Exam; studentId?: string };
+};
+
+export const examsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="ExamForm" component={ExamFormScreen} />
+    <Stack.Screen name="ExamOverview" component={ExamOverviewScreen} />
+    <Stack.Screen name="ResultEntry" component={ResultEntryScreen} />
+  </Stack.Group>
+);

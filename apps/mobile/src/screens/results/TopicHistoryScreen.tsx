@@ -1,0 +1,105 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TopicHistoryEntry } from '@netrota/core/api/results';
+import { sumAnswerCounts } from '@netrota/core/domain/net';
+import { calculateSuccessPercent, getStrengthLevel } from '@netrota/core/domain/successRate';
+import { AppText } from '../../components/AppText';
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { LineChart } from '../../components/charts/LineChart';
+import { DateTile } from '../../components/DateTile';
+import { StackHeader } from '../../components/headers/StackHeader';
+import { Column, Row } from '../../components/Layout';
+import { ListRow } from '../../components/ListRow';
+import { RateBadge } from '../../components/results/RateBadge';
+import { Screen } from '../../components/screen/Screen';
+import { ScreenList } from '../../components/screen/ScreenList';
+import { SectionHeader } from '../../components/SectionHeader';
+import { EmptyState } from '../../components/states/EmptyState';
+import { QueryView } from '../../components/states/QueryView';
+import { useTopicHistory } from '../../hooks/queries/useResults';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { ScreenProps } from '../../navigation/routes';
+import { STRENGTH_APPEARANCES } from '../../theme/strengthAppearance';
+import { getSubjectAppearance } from '../../theme/subjectAppearance';
+import { joinDetails } from '../../utils/joinDetails';
+
+function HistoryChartCard({
+  entries,
+  subjectId,
+}: {
+  entries: TopicHistoryEntry[];
+  subjectId: string;
+}): ReactNode {
+  const { t } = useTranslation('results');
+  const { formatDate, formatPercent } = useFormatter();
+  const counts = sumAnswerCounts(entries);
+  const percent = calculateSuccessPercent(counts);
+  const level = getStrengthLevel(percent);
+  const points = entries
+    .map((entry) => ({
+      value: calculateSuccessPercent(entry),
+      axisLabel: formatDate(entry.date, 'short'),
+      title: entry.title,
+    }))
+    .reverse();
+  return (
+    <Card gap="sm">
+      <Row gap="sm">
+        <Column isFlexible>
+          <AppText variant="caption">{t('history.successRate')}</AppText>
+          <AppText variant="figure">{formatPercent(percent)}</AppText>
+          <AppText variant="caption">{t('counts', { ...counts })}</AppText>
+        </Column>
+        <Badge {...STRENGTH_APPEARANCES[level]} label={t(`strength.levels.${level}`)} />
+      </Row>
+      <LineChart
+        points={points}
+        maxValue={100}
+        color={getSubjectAppearance(subjectId).color}
+        formatValue={formatPercent}
+      />
+    </Card>
+  );
+}
+
+export function TopicHistoryScreen({ route, navigation }: ScreenProps<'TopicHistory'>): ReactNode {
+  const { t } = useTranslation('results');
+  const { formatNet, formatSubject, formatTopic } = useFormatter();
+  const { studentId, topic } = route.params;
+  const historyQuery = useTopicHistory(studentId, topic.topicId);
+
+  const renderEntry = (entry: TopicHistoryEntry): ReactNode => (
+    <ListRow
+      title={entry.title}
+      subtitle={joinDetails(t('shortCounts', { ...entry }), `${formatNet(entry.net)} ${t('net')}`)}
+      leading={<DateTile date={entry.date} />}
+      trailing={<RateBadge percent={calculateSuccessPercent(entry)} />}
+      onPress={() => navigation.push('ExamDetail', { studentId, examId: entry.examId })}
+    />
+  );
+
+  return (
+    <Screen header={<StackHeader title={formatTopic(topic)} subtitle={formatSubject(topic.subjectId)} />}>
+      <QueryView query={historyQuery} skeleton={['chart', 'rows']}>
+        {({ items }) => (
+          <ScreenList
+            items={items}
+            getKey={(entry) => entry.examId}
+            renderItem={renderEntry}
+            header={
+              items.length > 0 && (
+                <>
+                  <HistoryChartCard entries={items} subjectId={topic.subjectId} />
+                  <SectionHeader title={t('history.byExam')} />
+                </>
+              )
+            }
+            empty={<EmptyState icon={ChartLine} title={t('noData')} message={t('history.emptyMessage')} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

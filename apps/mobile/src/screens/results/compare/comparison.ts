@@ -1,0 +1,39 @@
+import type { ResultDetail, ResultSummary } from '@netrota/core/api/results';
+import { SUBJECTS } from '@netrota/core/domain/curriculum';
+import { calculateChange } from '@netrota/core/domain/trend';
+
+export const MIN_COMPARED_EXAM_COUNT = 2;
+const MAX_COMPARED_EXAM_COUNT = 5;
+
+export interface SubjectComparison {
+  subjectId: string;
+  /** One per compared result; `null` where the student did not take the subject. */
+  nets: (number | null)[];
+  change: number;
+}
+
+export function canJoinComparison(result: ResultSummary, selectedResults: ResultSummary[]): boolean {
+  return (
+    selectedResults.length < MAX_COMPARED_EXAM_COUNT &&
+    selectedResults.every(({ type }) => type === result.type)
+  );
+}
+
+/** The last present net minus the first, or `null` if fewer than two are present. */
+export function calculateOverallChange(nets: (number | null)[]): number | null {
+  const [firstNet = null, ...laterNets] = nets.filter((net) => net !== null);
+  return calculateChange(laterNets.at(-1) ?? null, firstNet);
+}
+
+export function listComparableTotals(results: ResultDetail[]): (number | null)[] {
+  return results.map((result) => (result.isPartial ? null : result.totalNet));
+}
+
+export function compareSubjects(results: ResultDetail[]): SubjectComparison[] {
+  return SUBJECTS.map(({ id: subjectId }) => {
+    const nets = results.map(
+      ({ subjects }) => subjects.find((subject) => subject.subjectId === subjectId)?.net ?? null,
+    );
+    return { subjectId, nets, change: calculateOverallChange(nets) ?? 0 };
+  }).filter(({ nets }) => nets.some((net) => net !== null));
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList } from '../../../components/Card';
+import { StackHeader } from '../../../components/headers/StackHeader';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/screen/Screen';
+import { ScreenScroll } from '../../../components/screen/ScreenScroll';
+import { QueryView } from '../../../components/states/QueryView';
+import { useResult } from '../../../hooks/queries/useResults';
+import type { ScreenProps } from '../../../navigation/routes';
+import { ResultSummaryCard } from './ResultSummaryCard';
+import { SubjectResultSection } from './SubjectResultSection';
+
+export function ExamDetailScreen({ route, navigation }: ScreenProps<'ExamDetail'>): ReactNode {
+  const { t } = useTranslation('results');
+  const { studentId, examId, studentName } = route.params;
+  const resultQuery = useResult(studentId, examId);
+  const header = <StackHeader title={resultQuery.data?.title ?? t('detail.title')} subtitle={studentName} />;
+  return (
+    <Screen header={header}>
+      <QueryView query={resultQuery} skeleton={['summary', 'rows']}>
+        {(result) => (
+          <ScreenScroll>
+            <ResultSummaryCard result={result} />
+            {result.isPartial && <Notice tone="warning" text={t('detail.partialNotice')} />}
+            <CardList>
+              {result.subjects.map((subject) => (
+                <SubjectResultSection
+                  key={subject.subjectId}
+                  subject={subject}
+                  topics={result.topics.filter((topic) => topic.subjectId === subject.subjectId)}
+                  onTopicPress={(topic) => navigation.navigate('TopicHistory', { studentId, topic })}
+                />
+              ))}
+            </CardList>
+          </ScreenScroll>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ResultSummary } from '@netrota/core/api/results';
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { DateTile } from '../../../components/DateTile';
+import { Column } from '../../../components/Layout';
+import { ListRow } from '../../../components/ListRow';
+import { ChangeBadge } from '../../../components/results/ChangeBadge';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { joinDetails } from '../../../utils/joinDetails';
+
+type ResultRowProps = { result: ResultSummary } & Pick<
+  ComponentProps<typeof ListRow>,
+  'onPress' | 'selection' | 'isDisabled'
+>;
+
+export function ResultRow({ result, ...rowProps }: ResultRowProps): ReactNode {
+  const { t } = useTranslation('results');
+  const { formatNet } = useFormatter();
+  const trailing = (
+    <Column align="flex-end">
+      <AppText variant="heading">{formatNet(result.totalNet)}</AppText>
+      {result.isPartial ? (
+        <Badge tone="warning" label={t('partial')} />
+      ) : (
+        <ChangeBadge change={result.netChange} />
+      )}
+    </Column>
+  );
+  return (
+    <ListRow
+      title={result.title}
+      subtitle={joinDetails(result.type, result.publisher)}
+      leading={<DateTile date={result.date} />}
+      trailing={trailing}
+      {...rowProps}
+    />
+  );
+}

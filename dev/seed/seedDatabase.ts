@@ -4,8 +4,16 @@ import { getTurkeyDate } from '@netrota/core/domain/dates';
 import { institutions } from '../../apps/server/src/db/schema/institutions';
 import type { Dependencies } from '../../apps/server/src/dependencies';
 import { createInstitution } from '../../apps/server/src/modules/institution/createInstitution';
+import { seedAnswerKeys } from './answerKeys';
+import { seedCoach } from './coach';
 import { seedExams } from './exams';
+import { seedNotifications } from './notifications';
 import { createLogin, seedPeople } from './people';
+import { seedProgram } from './program';
+import { seedQuizzes } from './quizzes';
+import { seedReportCards } from './reportCards';
+import { seedSchedule } from './schedule';
+import { seedSchool } from './school';
 import type { SeedContext } from './seedContext';
 
 const SEED_INSTITUTION_ID = '5eed0000-0000-4000-8000-000000000001';
@@ -45,5 +53,13 @@ export async function seedDatabaseOnce({ pools, clock }: Dependencies): Promise<
       generateRandom: randomLcg(RANDOM_SEED),
     };
     await seedExams(context);
+    await seedSchedule(context);
+    await seedSchool(context);
+    await seedReportCards(context);
+    await seedProgram(context);
+    await seedQuizzes(context);
+    await seedCoach(context);
+    await seedAnswerKeys(context);
+    await seedNotifications(context);
   });
 }

@@ -6,6 +6,7 @@ import type { Dependencies } from './dependencies';
 import { registerModules } from './modules/registerModules';
 import { registerAuthentication } from './plugins/authentication';
 import { registerErrorHandler } from './plugins/errorHandler';
+import { registerSockets } from './plugins/sockets';
 
 /** Builds the API without listening. */
 export async function buildApp(dependencies: Dependencies): Promise<FastifyInstance> {
@@ -14,6 +15,7 @@ export async function buildApp(dependencies: Dependencies): Promise<FastifyInsta
   const app = Fastify({ loggerInstance });
   app.decorate('dependencies', dependencies);
   registerErrorHandler(app);
+  await registerSockets(app);
   await registerAuthentication(app);
   await app.register(fastifyMultipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 } });
   registerModules(app);

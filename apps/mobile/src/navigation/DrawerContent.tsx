@@ -1,5 +1,7 @@
 import type { DrawerContentComponentProps } from '@react-navigation/drawer';
+import Bell from 'lucide-react-native/icons/bell';
 import LogOut from 'lucide-react-native/icons/log-out';
+import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -22,6 +24,12 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
   const user = useUser();
   const insets = useSafeAreaInsets();
   const { requestSignOut, signOutSheet } = useSignOut();
+
+  function openScreen(name: 'Notifications' | 'Settings'): void {
+    navigation.closeDrawer();
+    navigation.navigate(name);
+  }
+
   return (
     <Column isFlexible style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <GradientBackground />
@@ -40,6 +48,16 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
         </Column>
         <Column isFlexible>
           <CardList>
+            <ListRow
+              title={t('notifications')}
+              leading={<IconTile icon={Bell} color="blue" />}
+              onPress={() => openScreen('Notifications')}
+            />
+            <ListRow
+              title={t('settings')}
+              leading={<IconTile icon={Settings} color="teal" />}
+              onPress={() => openScreen('Settings')}
+            />
             <ListRow
               title={t('signOut')}
               leading={<IconTile icon={LogOut} color="error" />}

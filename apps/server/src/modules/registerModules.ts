@@ -1,16 +1,44 @@
 import type { FastifyInstance } from 'fastify';
+import { registerAccountRoutes } from './account/routes';
+import { registerAnalyticsRoutes } from './analytics/routes';
+import { registerAnswerKeyRoutes } from './answerKeys/routes';
 import { registerAuthRoutes } from './auth/routes';
+import { registerCoachRoutes } from './coach/routes';
 import { registerExamRoutes } from './exams/routes';
 import { registerHealthRoutes } from './health/routes';
 import { registerHomeRoutes } from './home/routes';
+import { registerImportRoutes } from './imports/routes';
+import { registerInstitutionRoutes } from './institution/routes';
+import { registerNotificationRoutes } from './notifications/routes';
+import { registerPeopleRoutes } from './people/routes';
+import { registerProgramRoutes } from './program/routes';
+import { registerQuizRoutes } from './quizzes/routes';
+import { registerReportCardRoutes } from './reportCards/routes';
+import { registerReportRoutes } from './reports/routes';
 import { registerResultRoutes } from './results/routes';
+import { registerScheduleRoutes } from './schedule/routes';
+import { registerSchoolRoutes } from './school/routes';
 import { registerTopicRoutes } from './topics/routes';
 
 export function registerModules(app: FastifyInstance): void {
+  registerAccountRoutes(app);
+  registerAnalyticsRoutes(app);
+  registerAnswerKeyRoutes(app);
   registerAuthRoutes(app);
+  registerCoachRoutes(app);
   registerExamRoutes(app);
   registerHealthRoutes(app);
   registerHomeRoutes(app);
+  registerImportRoutes(app);
+  registerInstitutionRoutes(app);
+  registerNotificationRoutes(app);
+  registerPeopleRoutes(app);
+  registerProgramRoutes(app);
+  registerQuizRoutes(app);
+  registerReportRoutes(app);
+  registerReportCardRoutes(app);
   registerResultRoutes(app);
+  registerScheduleRoutes(app);
+  registerSchoolRoutes(app);
   registerTopicRoutes(app);
 }

@@ -1,6 +1,20 @@
 import { z } from 'zod';
+import { accountErrorStatuses } from './account';
+import { analyticsErrorStatuses } from './analytics';
+import { answerKeyErrorStatuses } from './answerKeys';
 import { authErrorStatuses } from './auth';
+import { coachErrorStatuses } from './coach';
 import { examErrorStatuses } from './exams';
+import { importErrorStatuses } from './imports';
+import { institutionErrorStatuses } from './institution';
+import { notificationErrorStatuses } from './notifications';
+import { peopleErrorStatuses } from './people';
+import { programErrorStatuses } from './program';
+import { quizErrorStatuses } from './quizzes';
+import { reportCardErrorStatuses } from './reportCards';
+import { reportErrorStatuses } from './reports';
+import { scheduleErrorStatuses } from './schedule';
+import { schoolErrorStatuses } from './school';
 
 /** Every error code of the API, with its HTTP status. */
 export const ERROR_STATUSES = {
@@ -15,8 +29,22 @@ export const ERROR_STATUSES = {
   too_large: 413,
   rate_limited: 429,
   internal_error: 500,
+  ...accountErrorStatuses,
+  ...analyticsErrorStatuses,
+  ...answerKeyErrorStatuses,
   ...authErrorStatuses,
+  ...coachErrorStatuses,
   ...examErrorStatuses,
+  ...importErrorStatuses,
+  ...institutionErrorStatuses,
+  ...notificationErrorStatuses,
+  ...peopleErrorStatuses,
+  ...programErrorStatuses,
+  ...quizErrorStatuses,
+  ...reportErrorStatuses,
+  ...reportCardErrorStatuses,
+  ...scheduleErrorStatuses,
+  ...schoolErrorStatuses,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -4,6 +4,7 @@ import Menu from 'lucide-react-native/icons/menu';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { NotificationSummary } from '@netrota/core/api/notifications';
 import { AppText } from '../../components/AppText';
 import { Avatar } from '../../components/Avatar';
 import { ChildSwitcher } from '../../components/headers/ChildSwitcher';
@@ -13,15 +14,22 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
 import { useUser } from '../../hooks/useUser';
 import { SPACING } from '../../theme/metrics';
+import { NotificationBell } from '../notifications/NotificationBell';
 
 interface HomeHeaderProps {
   title: string;
   subtitle: string;
   /** The name whose initials the avatar shows; it defaults to `title`. */
   avatarName?: string;
+  notifications?: NotificationSummary;
 }
 
-export function HomeHeader({ title, subtitle, avatarName = title }: HomeHeaderProps): ReactNode {
+export function HomeHeader({
+  title,
+  subtitle,
+  avatarName = title,
+  notifications,
+}: HomeHeaderProps): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const user = useUser();
@@ -45,6 +53,7 @@ export function HomeHeader({ title, subtitle, avatarName = title }: HomeHeaderPr
         </Column>
         {user.children.length > 1 && <Icon icon={ChevronsUpDown} color="onSurfaceMuted" size={18} />}
       </ChildSwitcher>
+      <NotificationBell summary={notifications} />
     </Row>
   );
 }

@@ -1,0 +1,3 @@
+import { defineTranslations } from '../i18n/defineTranslations';
+
+export const program = defineTranslations({ tr: {}, en: {} });

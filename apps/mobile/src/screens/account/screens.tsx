@@ -1,0 +1,6 @@
+export type AccountParamList = {
+  Settings: undefined;
+  DeletionRequests: undefined;
+};
+
+export const accountScreens = null;

@@ -1,0 +1,3 @@
+export function ClassListScreen(): null {
+  return null;
+}

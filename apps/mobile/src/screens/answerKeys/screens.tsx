@@ -1,0 +1,5 @@
+export type AnswerKeysParamList = {
+  AnswerKey: { examId: string };
+};
+
+export const answerKeysScreens = null;

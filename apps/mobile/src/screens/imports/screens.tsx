@@ -1,0 +1,7 @@
+export type ImportsParamList = {
+  ResultImport: { examId?: string };
+  RosterImport: undefined;
+  ReportCardImport: undefined;
+};
+
+export const importsScreens = null;

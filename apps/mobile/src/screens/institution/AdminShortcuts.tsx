@@ -1,0 +1,3 @@
+export function AdminShortcuts(): null {
+  return null;
+}

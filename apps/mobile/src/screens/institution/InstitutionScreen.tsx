@@ -1,0 +1,3 @@
+export function InstitutionScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProgramTabScreen(): null {
+  return null;
+}

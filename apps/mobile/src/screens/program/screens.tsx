@@ -1,0 +1,11 @@
+export type ProgramTabParamList = {
+  Program: { weekStart?: string } | undefined;
+};
+
+export type ProgramParamList = {
+  StudentProgram: { studentId: string; studentName: string };
+  ProgramEditor: { studentId: string; studentName: string; weekStart: string };
+  Priorities: { studentId: string };
+};
+
+export const programScreens = null;

@@ -1,0 +1,3 @@
+export function QuestionBankScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function QuizListScreen(): null {
+  return null;
+}

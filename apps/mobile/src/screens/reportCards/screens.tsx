@@ -1,0 +1,5 @@
+export type ReportCardsParamList = {
+  ReportCards: { studentId: string; studentName?: string };
+};
+
+export const reportCardsScreens = null;

@@ -1,0 +1,3 @@
+export function TeacherScheduleScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createPersistedStore } from './createPersistedStore';
+
+export const useQuizDraftStore = createPersistedStore('quiz-drafts', {});

@@ -1,0 +1,6 @@
+import type { AnalyticsSummary } from '@netrota/core/api/analytics';
+
+export function getAnalyticsSummary(...args: unknown[]): Promise<AnalyticsSummary> {
+  void args;
+  return Promise.resolve({});
+}

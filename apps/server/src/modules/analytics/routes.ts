@@ -1,0 +1,5 @@
+import type { FastifyInstance } from 'fastify';
+
+export function registerAnalyticsRoutes(app: FastifyInstance): void {
+  void app;
+}

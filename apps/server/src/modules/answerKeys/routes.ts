@@ -1,0 +1,5 @@
+import type { FastifyInstance } from 'fastify';
+
+export function registerAnswerKeyRoutes(app: FastifyInstance): void {
+  void app;
+}

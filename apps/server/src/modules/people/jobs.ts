@@ -1,0 +1,3 @@
+import type { JobDefinition } from '../../jobs/defineJob';
+
+export const peopleJobs: JobDefinition[] = [];

@@ -23,6 +23,10 @@ export function createDevDependencies(databaseName: string): DevDependencies {
     pools: createPools(getDatabaseUrl(databaseName), logger),
     tokenSecret: 'development-only-token-secret',
     publicUrl: `http://${DEV_HOST}:${DEV_API_PORT}`,
+    spreadsheetProcess: {
+      moduleUrl: new URL('../apps/server/src/modules/imports/spreadsheetProcess.ts', import.meta.url),
+      execArgv: ['--import', 'tsx'],
+    },
     clock: systemClock,
     mailer: outbox.mailer,
     pushSender: outbox.pushSender,

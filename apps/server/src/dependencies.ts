@@ -36,6 +36,8 @@ export interface Dependencies {
   tokenSecret: string;
   /** The address at which phones reach the API, for links in mail. */
   publicUrl: string;
+  /** How to fork `modules/imports/spreadsheetProcess`: compiled in production, through tsx in development. */
+  spreadsheetProcess: { moduleUrl: URL; execArgv: string[] };
   clock: Clock;
   mailer: Mailer;
   pushSender: PushSender | null;

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getSubject } from '@netrota/core/domain/curriculum';
+import { countQuestions } from '@netrota/core/domain/net';
+import { getStudyItemName, type Priority } from '@netrota/core/domain/priorities';
+import { useFormatter, useLocale } from '../hooks/useFormatter';
+import { SPACING } from '../theme/metrics';
+import { joinDetails } from '../utils/joinDetails';
+import { AppText } from './AppText';
+import { CardList } from './Card';
+import { SubjectTile } from './IconTile';
+import { Column, Row } from './Layout';
+import { PressableScale } from './PressableScale';
+import { AnswerBar } from './results/AnswerBar';
+
+function PriorityRow({ studentId, priority }: { studentId: string; priority: Priority }): ReactNode {
+  const { t } = useTranslation('program');
+  const { formatNet, formatSubject } = useFormatter();
+  const locale = useLocale();
+  const navigation = useNavigation();
+  const { subjectId, topicId, topicName, wrong, blank } = priority;
+  const { examType } = getSubject(subjectId);
+
+  function openHistory(): void {
+    if (topicId && topicName)
+      navigation.navigate('TopicHistory', { studentId, topic: { subjectId, topicId, topicName } });
+    else navigation.navigate('SubjectHistory', { studentId, subjectId });
+  }
+
+  return (
+    <PressableScale onPress={openHistory} style={styles.row}>
+      <SubjectTile subjectId={subjectId} />
+      <Column isFlexible gap="sm">
+        <Row gap="sm" align="flex-start">
+          <Column isFlexible>
+            <AppText variant="rowTitle">{getStudyItemName(priority, locale)}</AppText>
+            <AppText variant="caption">{joinDetails(examType, topicId && formatSubject(subjectId))}</AppText>
+          </Column>
+          <Column align="flex-end">
+            <AppText variant="heading" color="error">
+              {formatNet(-priority.netLossPerExam)}
+            </AppText>
+            <AppText variant="tiny" color="onSurfaceMuted">
+              {t('priorities.unit')}
+            </AppText>
+          </Column>
+        </Row>
+        <AnswerBar counts={priority} />
+        <AppText variant="caption">
+          {t('priorities.evidence', { questionCount: countQuestions(priority), wrong, blank })}
+        </AppText>
+      </Column>
+    </PressableScale>
+  );
+}
+
+/** A card of priorities with their evidence. A row opens its history. */
+export function PriorityList({
+  studentId,
+  priorities,
+}: {
+  studentId: string;
+  priorities: Priority[];
+}): ReactNode {
+  return (
+    <CardList>
+      {priorities.map((priority) => (
+        <PriorityRow key={priority.topicId ?? priority.subjectId} studentId={studentId} priority={priority} />
+      ))}
+    </CardList>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
+});

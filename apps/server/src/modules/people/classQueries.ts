@@ -1,0 +1,54 @@
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import type { ClassDetail, ClassStudent, ClassSummary } from '@netrota/core/api/classes';
+import { collateTurkish } from '../../db/expressions';
+import type { Database } from '../../db/pools';
+import { classes, classTeachers, users } from '../../db/schema/people';
+import { ApiError } from '../../http/ApiError';
+import { userStatus } from './userQueries';
+
+const classSummaryColumns = {
+  ...getTableColumns(classes),
+  studentCount: sql<number>`(select count(*)::int from users where class_id = classes.id and deactivated_at is null)`,
+  teacherIds: sql<string[]>`array(select teacher_id from class_teachers where class_id = classes.id)`,
+};
+
+export function listClasses(db: Database, institutionId: string): Promise<ClassSummary[]> {
+  return db
+    .select(classSummaryColumns)
+    .from(classes)
+    .where(eq(classes.institutionId, institutionId))
+    .orderBy(classes.gradeLevel, collateTurkish(classes.name));
+}
+
+/** Answers 403 for a class that row-level security hides, where a plain read would return no rows. */
+export async function getVisibleClass(db: Database, classId: string): Promise<ClassSummary> {
+  const [visibleClass] = await db.select(classSummaryColumns).from(classes).where(eq(classes.id, classId));
+  if (!visibleClass) throw new ApiError('forbidden', `class ${classId} is not visible to the user`);
+  return visibleClass;
+}
+
+function listClassStudents(db: Database, classId: string): Promise<ClassStudent[]> {
+  const { id, fullName, studentNumber, examTrack, studyField } = users;
+  return db
+    .select({ id, fullName, studentNumber, examTrack, studyField, status: userStatus })
+    .from(users)
+    .where(and(eq(users.classId, classId), isNull(users.deactivatedAt)))
+    .orderBy(collateTurkish(fullName));
+}
+
+function listClassTeachers(db: Database, classId: string): Promise<ClassDetail['teachers']> {
+  const fullName = sql<string>`app.get_staff_name(${classTeachers.teacherId})`;
+  return db
+    .select({ id: classTeachers.teacherId, fullName })
+    .from(classTeachers)
+    .where(eq(classTeachers.classId, classId))
+    .orderBy(collateTurkish(fullName));
+}
+
+export async function getClassDetail(db: Database, classId: string): Promise<ClassDetail> {
+  return {
+    ...(await getVisibleClass(db, classId)),
+    students: await listClassStudents(db, classId),
+    teachers: await listClassTeachers(db, classId),
+  };
+}

@@ -171,6 +171,27 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_card_grades" (
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"term_id" uuid NOT NULL,
+	"subject_name" text NOT NULL,
+	"score" numeric(5, 2) NOT NULL,
+	"sort_index" integer NOT NULL,
+	CONSTRAINT "report_card_grades_pk" PRIMARY KEY("student_id","term_id","subject_name"),
+	CONSTRAINT "report_card_grades_score_range" CHECK ("report_card_grades"."score" between 0 and 100)
+);
+--> statement-breakpoint
+ALTER TABLE "report_card_grades" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "report_cards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"term_id" uuid NOT NULL,
+	CONSTRAINT "report_cards_student_term_key" UNIQUE("student_id","term_id","institution_id")
+);
+--> statement-breakpoint
+ALTER TABLE "report_cards" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "exam_results" (
 	"institution_id" uuid NOT NULL,
 	"exam_id" uuid NOT NULL,
@@ -261,6 +282,9 @@ ALTER TABLE "parent_children" ADD CONSTRAINT "parent_children_parent_fk" FOREIGN
 ALTER TABLE "parent_children" ADD CONSTRAINT "parent_children_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_card_grades" ADD CONSTRAINT "report_card_grades_card_fk" FOREIGN KEY ("student_id","term_id","institution_id") REFERENCES "public"."report_cards"("student_id","term_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_cards" ADD CONSTRAINT "report_cards_term_fk" FOREIGN KEY ("institution_id","term_id") REFERENCES "public"."terms"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "report_cards" ADD CONSTRAINT "report_cards_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_results" ADD CONSTRAINT "exam_results_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_results" ADD CONSTRAINT "exam_results_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_results" ADD CONSTRAINT "exam_results_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -278,6 +302,7 @@ CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date",
 CREATE INDEX "class_teachers_class_index" ON "class_teachers" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "parent_children_student_index" ON "parent_children" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "users_class_index" ON "users" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "report_cards_term_index" ON "report_cards" USING btree ("term_id");--> statement-breakpoint
 CREATE INDEX "exam_results_exam_index" ON "exam_results" USING btree ("exam_id","student_id");--> statement-breakpoint
 CREATE INDEX "exam_results_class_index" ON "exam_results" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "result_subjects_section_index" ON "result_subjects" USING btree ("exam_id","subject_id","student_id");--> statement-breakpoint
@@ -318,6 +343,12 @@ CREATE POLICY "allow_select" ON "parent_children" AS PERMISSIVE FOR SELECT TO "a
 CREATE POLICY "allow_admin" ON "parent_children" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "parent_children"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "users" AS PERMISSIVE FOR SELECT TO "app_user" USING ("users"."id" = (select app.get_user_id()) or "users"."id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "users" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "users"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "report_card_grades" AS PERMISSIVE FOR SELECT TO "app_user" USING ("report_card_grades"."student_id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "report_card_grades" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "report_card_grades"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "report_cards" AS PERMISSIVE FOR SELECT TO "app_user" USING ("report_cards"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "report_cards"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "report_cards" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK (((select app.get_user_role()) = 'admin' and "report_cards"."institution_id" = (select app.get_institution_id()))
+        and (select role from users where users.id = "report_cards"."student_id") = 'student');--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "report_cards" AS PERMISSIVE FOR DELETE TO "app_user" USING (((select app.get_user_role()) = 'admin' and "report_cards"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "exam_results" AS PERMISSIVE FOR SELECT TO "app_user" USING ("exam_results"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "exam_results"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "exam_results" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exam_results"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "result_ranks" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_ranks"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_ranks"."exam_id" = any((select app.get_published_exam_ids(true))::uuid[]));--> statement-breakpoint

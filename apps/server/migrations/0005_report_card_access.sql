@@ -1,1 +1,1 @@
-SELECT 1;
+GRANT SELECT, INSERT, DELETE ON report_cards, report_card_grades TO app_user;

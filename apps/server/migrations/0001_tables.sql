@@ -2,9 +2,25 @@ CREATE TYPE "public"."code_purpose" AS ENUM('invite', 'reset');--> statement-bre
 CREATE TYPE "public"."exam_track" AS ENUM('LGS', 'YKS');--> statement-breakpoint
 CREATE TYPE "public"."exam_type" AS ENUM('LGS', 'TYT', 'AYT');--> statement-breakpoint
 CREATE TYPE "public"."study_field" AS ENUM('SAY', 'EA', 'SOZ');--> statement-breakpoint
+CREATE TYPE "public"."delivery_channel" AS ENUM('push', 'whatsapp');--> statement-breakpoint
+CREATE TYPE "public"."delivery_failure_reason" AS ENUM('timeout', 'sender_error');--> statement-breakpoint
+CREATE TYPE "public"."delivery_status" AS ENUM('sent', 'retrying', 'failed', 'not_configured');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('absence', 'exam', 'homework', 'program', 'general');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('tr', 'en');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('student', 'parent', 'teacher', 'admin');--> statement-breakpoint
 CREATE TYPE "public"."score_type" AS ENUM('LGS', 'TYT', 'SAY', 'EA', 'SOZ');--> statement-breakpoint
+CREATE TABLE "announcements" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"role" "user_role",
+	"class_name" text,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "announcements_institution_key" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "announcements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "account_codes" (
 	"user_id" uuid NOT NULL,
 	"purpose" "code_purpose" NOT NULL,
@@ -118,6 +134,37 @@ CREATE TABLE "terms" (
 );
 --> statement-breakpoint
 ALTER TABLE "terms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notification_deliveries" (
+	"institution_id" uuid NOT NULL,
+	"notification_id" uuid NOT NULL,
+	"channel" "delivery_channel" NOT NULL,
+	"status" "delivery_status" NOT NULL,
+	"failure_reason" "delivery_failure_reason",
+	"attempt_count" integer DEFAULT 1 NOT NULL,
+	"attempted_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "notification_deliveries_pk" PRIMARY KEY("notification_id","channel")
+);
+--> statement-breakpoint
+ALTER TABLE "notification_deliveries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "notifications_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"institution_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"student_id" uuid,
+	"kind" "notification_kind" NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb,
+	"exam_id" uuid GENERATED ALWAYS AS ((target ->> 'examId')::uuid) STORED,
+	"announcement_id" uuid GENERATED ALWAYS AS ((target ->> 'announcementId')::uuid) STORED,
+	"deduplication_key" text,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "notifications_institution_key" UNIQUE("id","institution_id")
+);
+--> statement-breakpoint
+ALTER TABLE "notifications" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "class_teachers" (
 	"institution_id" uuid NOT NULL,
 	"class_id" uuid NOT NULL,
@@ -263,6 +310,7 @@ CREATE TABLE "result_topics" (
 );
 --> statement-breakpoint
 ALTER TABLE "result_topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -275,6 +323,11 @@ ALTER TABLE "exam_sections" ADD CONSTRAINT "exam_sections_subject_id_subjects_id
 ALTER TABLE "exam_sections" ADD CONSTRAINT "exam_sections_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exams" ADD CONSTRAINT "exams_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notification_deliveries" ADD CONSTRAINT "notification_deliveries_notification_fk" FOREIGN KEY ("institution_id","notification_id") REFERENCES "public"."notifications"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_fk" FOREIGN KEY ("institution_id","recipient_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_announcement_fk" FOREIGN KEY ("institution_id","announcement_id") REFERENCES "public"."announcements"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_teachers" ADD CONSTRAINT "class_teachers_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_teachers" ADD CONSTRAINT "class_teachers_teacher_fk" FOREIGN KEY ("institution_id","teacher_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "classes" ADD CONSTRAINT "classes_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -295,10 +348,16 @@ ALTER TABLE "result_subjects" ADD CONSTRAINT "result_subjects_section_fk" FOREIG
 ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_subject_fk" FOREIGN KEY ("student_id","exam_id","subject_id") REFERENCES "public"."result_subjects"("student_id","exam_id","subject_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "announcements_time_index" ON "announcements" USING btree ("institution_id","created_at");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "topics_institution_index" ON "topics" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date","created_at");--> statement-breakpoint
+CREATE INDEX "notification_deliveries_unsent_index" ON "notification_deliveries" USING btree ("institution_id","attempted_at") WHERE "notification_deliveries"."status" <> 'sent';--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_deduplication_key" ON "notifications" USING btree ("recipient_id","deduplication_key",coalesce(student_id, recipient_id)) WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
+CREATE INDEX "notifications_recipient_index" ON "notifications" USING btree ("recipient_id","created_at","sequence_number");--> statement-breakpoint
+CREATE INDEX "notifications_student_index" ON "notifications" USING btree ("student_id","exam_id");--> statement-breakpoint
+CREATE INDEX "notifications_announcement_index" ON "notifications" USING btree ("announcement_id") WHERE "notifications"."announcement_id" is not null;--> statement-breakpoint
 CREATE INDEX "class_teachers_class_index" ON "class_teachers" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "parent_children_student_index" ON "parent_children" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "users_class_index" ON "users" USING btree ("class_id");--> statement-breakpoint
@@ -321,6 +380,7 @@ CREATE VIEW "public"."result_summaries" WITH (security_invoker = true) AS (
   window history as (
     partition by results.student_id, exams.type, is_comparable order by exams.date, exams.created_at)
 );--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "announcements" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "announcements"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "subjects" AS PERMISSIVE FOR SELECT TO "app_user" USING (true);--> statement-breakpoint
 CREATE POLICY "allow_select" ON "topics" AS PERMISSIVE FOR SELECT TO "app_user" USING ("topics"."institution_id" is null or "topics"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "topics"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
@@ -335,6 +395,14 @@ CREATE POLICY "allow_select" ON "institutions" AS PERMISSIVE FOR SELECT TO "app_
 CREATE POLICY "allow_admin" ON "institutions" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "institutions"."id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "terms" AS PERMISSIVE FOR SELECT TO "app_user" USING ("terms"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "terms" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "terms"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "notification_deliveries" AS PERMISSIVE FOR SELECT TO "app_user" USING ((select true from notifications where id = "notification_deliveries"."notification_id"));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "app_user" USING (("notifications"."recipient_id" = (select app.get_user_id())
+      and ("notifications"."student_id" is null or "notifications"."student_id" = any((select app.get_visible_student_ids())::uuid[]))
+      and ("notifications"."exam_id" is null or "notifications"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]))) or ((select app.get_user_role()) = 'admin' and "notifications"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "notifications" AS PERMISSIVE FOR UPDATE TO "app_user" USING (("notifications"."recipient_id" = (select app.get_user_id())
+      and ("notifications"."student_id" is null or "notifications"."student_id" = any((select app.get_visible_student_ids())::uuid[]))
+      and ("notifications"."exam_id" is null or "notifications"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "notifications" AS PERMISSIVE FOR DELETE TO "app_user" USING (((select app.get_user_role()) = 'admin' and "notifications"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "class_teachers" AS PERMISSIVE FOR SELECT TO "app_user" USING ("class_teachers"."class_id" = any((select app.get_visible_class_ids())::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "class_teachers" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "class_teachers"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "classes" AS PERMISSIVE FOR SELECT TO "app_user" USING ("classes"."id" = any((select app.get_visible_class_ids())::uuid[]));--> statement-breakpoint

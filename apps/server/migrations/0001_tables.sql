@@ -1,3 +1,5 @@
+CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'absent', 'late', 'excused');--> statement-breakpoint
+CREATE TYPE "public"."batch_status" AS ENUM('submitted', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."code_purpose" AS ENUM('invite', 'reset');--> statement-breakpoint
 CREATE TYPE "public"."exam_track" AS ENUM('LGS', 'YKS');--> statement-breakpoint
 CREATE TYPE "public"."exam_type" AS ENUM('LGS', 'TYT', 'AYT');--> statement-breakpoint
@@ -21,6 +23,27 @@ CREATE TABLE "announcements" (
 );
 --> statement-breakpoint
 ALTER TABLE "announcements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attendance_batches" (
+	"institution_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"teacher_id" uuid,
+	"status" "batch_status" NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"rejection_reason" text,
+	CONSTRAINT "attendance_batches_pk" PRIMARY KEY("lesson_id","institution_id"),
+	CONSTRAINT "attendance_batches_rejection_reason" CHECK (("attendance_batches"."status" = 'rejected') = ("attendance_batches"."rejection_reason" is not null))
+);
+--> statement-breakpoint
+ALTER TABLE "attendance_batches" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "attendance_entries" (
+	"institution_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"mark" "attendance_mark" NOT NULL,
+	CONSTRAINT "attendance_entries_lesson_id_student_id_pk" PRIMARY KEY("lesson_id","student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "attendance_entries" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "account_codes" (
 	"user_id" uuid NOT NULL,
 	"purpose" "code_purpose" NOT NULL,
@@ -113,6 +136,26 @@ CREATE TABLE "exams" (
 );
 --> statement-breakpoint
 ALTER TABLE "exams" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "homework" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"details" text NOT NULL,
+	"due_date" date NOT NULL,
+	CONSTRAINT "homework_institution_key" UNIQUE("institution_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "homework" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "homework_completions" (
+	"institution_id" uuid NOT NULL,
+	"homework_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	CONSTRAINT "homework_completions_homework_id_student_id_pk" PRIMARY KEY("homework_id","student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "homework_completions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "institutions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -134,6 +177,49 @@ CREATE TABLE "terms" (
 );
 --> statement-breakpoint
 ALTER TABLE "terms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "class_enrollments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date DEFAULT 'infinity' NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "class_enrollments" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "covered_topics" (
+	"institution_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "covered_topics_lesson_id_pk" PRIMARY KEY("lesson_id")
+);
+--> statement-breakpoint
+ALTER TABLE "covered_topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "lesson_topics" (
+	"institution_id" uuid NOT NULL,
+	"lesson_id" uuid NOT NULL,
+	"topic_id" text NOT NULL,
+	CONSTRAINT "lesson_topics_lesson_id_topic_id_pk" PRIMARY KEY("lesson_id","topic_id")
+);
+--> statement-breakpoint
+ALTER TABLE "lesson_topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "lessons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"slot_id" uuid NOT NULL,
+	"class_id" uuid,
+	"date" date NOT NULL,
+	"teacher_id" uuid,
+	"subject_id" text NOT NULL,
+	"hour" integer NOT NULL,
+	"start_time" time NOT NULL,
+	"end_time" time NOT NULL,
+	CONSTRAINT "lessons_institution_key" UNIQUE("institution_id","id"),
+	CONSTRAINT "lessons_slot_key" UNIQUE("slot_id","date"),
+	CONSTRAINT "lessons_class_hour_key" UNIQUE("class_id","date","hour")
+);
+--> statement-breakpoint
+ALTER TABLE "lessons" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "notification_deliveries" (
 	"institution_id" uuid NOT NULL,
 	"notification_id" uuid NOT NULL,
@@ -310,7 +396,30 @@ CREATE TABLE "result_topics" (
 );
 --> statement-breakpoint
 ALTER TABLE "result_topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "schedule_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"class_id" uuid NOT NULL,
+	"weekday" integer NOT NULL,
+	"teacher_id" uuid,
+	"subject_id" text NOT NULL,
+	"hour" integer NOT NULL,
+	"start_time" time NOT NULL,
+	"end_time" time NOT NULL,
+	"effective_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "schedule_slots_class_hour_key" UNIQUE("institution_id","class_id","weekday","hour"),
+	CONSTRAINT "schedule_slots_teacher_hour_key" UNIQUE("teacher_id","weekday","hour"),
+	CONSTRAINT "schedule_slots_weekday_range" CHECK ("schedule_slots"."weekday" between 1 and 7),
+	CONSTRAINT "schedule_slots_hour_range" CHECK ("schedule_slots"."hour" between 1 and 10),
+	CONSTRAINT "schedule_slots_time_order" CHECK ("schedule_slots"."start_time" < "schedule_slots"."end_time")
+);
+--> statement-breakpoint
+ALTER TABLE "schedule_slots" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_batches" ADD CONSTRAINT "attendance_batches_teacher_id_users_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_batches" ADD CONSTRAINT "attendance_batches_lesson_fk" FOREIGN KEY ("institution_id","lesson_id") REFERENCES "public"."lessons"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_entries" ADD CONSTRAINT "attendance_entries_batch_fk" FOREIGN KEY ("lesson_id","institution_id") REFERENCES "public"."attendance_batches"("lesson_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "attendance_entries" ADD CONSTRAINT "attendance_entries_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -322,7 +431,20 @@ ALTER TABLE "exam_averages" ADD CONSTRAINT "exam_averages_class_fk" FOREIGN KEY 
 ALTER TABLE "exam_sections" ADD CONSTRAINT "exam_sections_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_sections" ADD CONSTRAINT "exam_sections_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exams" ADD CONSTRAINT "exams_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework" ADD CONSTRAINT "homework_lesson_fk" FOREIGN KEY ("institution_id","lesson_id") REFERENCES "public"."lessons"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework" ADD CONSTRAINT "homework_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework_completions" ADD CONSTRAINT "homework_completions_homework_fk" FOREIGN KEY ("institution_id","homework_id") REFERENCES "public"."homework"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "homework_completions" ADD CONSTRAINT "homework_completions_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_enrollments" ADD CONSTRAINT "class_enrollments_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "class_enrollments" ADD CONSTRAINT "class_enrollments_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "covered_topics" ADD CONSTRAINT "covered_topics_lesson_fk" FOREIGN KEY ("institution_id","lesson_id") REFERENCES "public"."lessons"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_topics" ADD CONSTRAINT "lesson_topics_topic_id_topics_id_fk" FOREIGN KEY ("topic_id") REFERENCES "public"."topics"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lesson_topics" ADD CONSTRAINT "lesson_topics_lesson_fk" FOREIGN KEY ("institution_id","lesson_id") REFERENCES "public"."lessons"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_class_id_classes_id_fk" FOREIGN KEY ("class_id") REFERENCES "public"."classes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_teacher_id_users_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lessons" ADD CONSTRAINT "lessons_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_deliveries" ADD CONSTRAINT "notification_deliveries_notification_fk" FOREIGN KEY ("institution_id","notification_id") REFERENCES "public"."notifications"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_recipient_fk" FOREIGN KEY ("institution_id","recipient_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -348,11 +470,25 @@ ALTER TABLE "result_subjects" ADD CONSTRAINT "result_subjects_section_fk" FOREIG
 ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_subject_fk" FOREIGN KEY ("student_id","exam_id","subject_id") REFERENCES "public"."result_subjects"("student_id","exam_id","subject_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_teacher_id_users_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "announcements_time_index" ON "announcements" USING btree ("institution_id","created_at");--> statement-breakpoint
+CREATE INDEX "attendance_batches_status_index" ON "attendance_batches" USING btree ("institution_id","status");--> statement-breakpoint
+CREATE INDEX "attendance_batches_teacher_index" ON "attendance_batches" USING btree ("teacher_id");--> statement-breakpoint
+CREATE INDEX "attendance_entries_student_index" ON "attendance_entries" USING btree ("student_id","mark");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "topics_institution_index" ON "topics" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date","created_at");--> statement-breakpoint
+CREATE INDEX "homework_lesson_index" ON "homework" USING btree ("lesson_id");--> statement-breakpoint
+CREATE INDEX "homework_class_index" ON "homework" USING btree ("class_id","due_date");--> statement-breakpoint
+CREATE INDEX "homework_completions_student_index" ON "homework_completions" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "class_enrollments_class_index" ON "class_enrollments" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "class_enrollments_student_index" ON "class_enrollments" USING btree ("student_id","class_id");--> statement-breakpoint
+CREATE INDEX "lesson_topics_topic_index" ON "lesson_topics" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "lessons_date_index" ON "lessons" USING btree ("institution_id","date");--> statement-breakpoint
+CREATE INDEX "lessons_teacher_index" ON "lessons" USING btree ("teacher_id","date");--> statement-breakpoint
 CREATE INDEX "notification_deliveries_unsent_index" ON "notification_deliveries" USING btree ("institution_id","attempted_at") WHERE "notification_deliveries"."status" <> 'sent';--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_key" ON "notifications" USING btree ("recipient_id","deduplication_key",coalesce(student_id, recipient_id)) WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_recipient_index" ON "notifications" USING btree ("recipient_id","created_at","sequence_number");--> statement-breakpoint
@@ -381,6 +517,26 @@ CREATE VIEW "public"."result_summaries" WITH (security_invoker = true) AS (
     partition by results.student_id, exams.type, is_comparable order by exams.date, exams.created_at)
 );--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "announcements" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "announcements"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "attendance_batches" AS PERMISSIVE FOR SELECT TO "app_user" USING (("attendance_batches"."status" = 'approved' and exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and true)) or exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "attendance_batches" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ("attendance_batches"."status" = 'submitted' and "attendance_batches"."teacher_id" = (select app.get_user_id()) and exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "attendance_batches" AS PERMISSIVE FOR UPDATE TO "app_user" USING ("attendance_batches"."status" <> 'approved' and exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[])))) WITH CHECK ("attendance_batches"."teacher_id" = (select app.get_user_id())
+        and ("attendance_batches"."status" = 'submitted' or ("attendance_batches"."status" = 'approved' and not (
+  select "institutions"."attendance_approval_required" from "institutions" where "institutions"."id" = (select app.get_institution_id())))));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "attendance_batches" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "attendance_batches"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "attendance_entries" AS PERMISSIVE FOR SELECT TO "app_user" USING (("attendance_entries"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and exists (
+    select from "attendance_batches"
+    where "attendance_batches"."lesson_id" = "attendance_entries"."lesson_id" and "attendance_batches"."status" = 'approved'))
+          or exists (select from "lessons" where "lessons"."id" = "attendance_entries"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "attendance_entries" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ("attendance_entries"."mark" <> 'excused' and exists (
+    select from "attendance_batches"
+    where "attendance_batches"."lesson_id" = "attendance_entries"."lesson_id" and "attendance_batches"."status" = 'submitted') and exists (select from "lessons" where "lessons"."id" = "attendance_entries"."lesson_id" and exists (
+      select from "class_enrollments"
+      where "class_enrollments"."student_id" = "attendance_entries"."student_id" and "class_enrollments"."class_id" = "lessons"."class_id"
+        and "lessons"."date" between "class_enrollments"."start_date" and "class_enrollments"."end_date")));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "attendance_entries" AS PERMISSIVE FOR UPDATE TO "app_user" USING ("attendance_entries"."mark" <> 'excused' and exists (
+    select from "attendance_batches"
+    where "attendance_batches"."lesson_id" = "attendance_entries"."lesson_id" and "attendance_batches"."status" = 'submitted'));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "attendance_entries" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "attendance_entries"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "subjects" AS PERMISSIVE FOR SELECT TO "app_user" USING (true);--> statement-breakpoint
 CREATE POLICY "allow_select" ON "topics" AS PERMISSIVE FOR SELECT TO "app_user" USING ("topics"."institution_id" is null or "topics"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "topics"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
@@ -391,10 +547,38 @@ CREATE POLICY "allow_select" ON "exam_sections" AS PERMISSIVE FOR SELECT TO "app
 CREATE POLICY "allow_admin" ON "exam_sections" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exam_sections"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "exams" AS PERMISSIVE FOR SELECT TO "app_user" USING ("exams"."published" and "exams"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "exams" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exams"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "homework" AS PERMISSIVE FOR SELECT TO "app_user" USING (exists (select from "lessons" where "lessons"."id" = "homework"."lesson_id" and true));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "homework" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ((((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "homework"."class_id" = any((select app.get_visible_class_ids())::uuid[])) and exists (select from "lessons" where "lessons"."id" = "homework"."lesson_id" and "lessons"."class_id" = "homework"."class_id" and "lessons"."date" <= "homework"."due_date"));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "homework" AS PERMISSIVE FOR UPDATE TO "app_user" USING ((((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "homework"."class_id" = any((select app.get_visible_class_ids())::uuid[])) and exists (select from "lessons" where "lessons"."id" = "homework"."lesson_id" and "lessons"."class_id" = "homework"."class_id" and "lessons"."date" <= "homework"."due_date"));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "homework" AS PERMISSIVE FOR DELETE TO "app_user" USING ((((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "homework"."class_id" = any((select app.get_visible_class_ids())::uuid[])) and exists (select from "lessons" where "lessons"."id" = "homework"."lesson_id" and "lessons"."class_id" = "homework"."class_id" and "lessons"."date" <= "homework"."due_date"));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "homework_completions" AS PERMISSIVE FOR SELECT TO "app_user" USING ("homework_completions"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "homework_completions"."institution_id" = (select app.get_institution_id()))
+          or exists (select from "homework" where "homework"."id" = "homework_completions"."homework_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "homework"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "homework_completions" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ((select app.get_user_role()) = 'student' and "homework_completions"."student_id" = (select app.get_user_id()) and exists (select from "homework" where "homework"."id" = "homework_completions"."homework_id"));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "homework_completions" AS PERMISSIVE FOR DELETE TO "app_user" USING ("homework_completions"."student_id" = (select app.get_user_id()));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "institutions" AS PERMISSIVE FOR SELECT TO "app_user" USING ("institutions"."id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "institutions" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "institutions"."id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "terms" AS PERMISSIVE FOR SELECT TO "app_user" USING ("terms"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "terms" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "terms"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "class_enrollments" AS PERMISSIVE FOR SELECT TO "app_user" USING ("class_enrollments"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "class_enrollments"."class_id" = any((select app.get_visible_class_ids())::uuid[])));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "covered_topics" AS PERMISSIVE FOR SELECT TO "app_user" USING (exists (select from "lessons" where "lessons"."id" = "covered_topics"."lesson_id" and true));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "covered_topics" AS PERMISSIVE FOR ALL TO "app_user" USING (exists (select from "lessons" where "lessons"."id" = "covered_topics"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "lesson_topics" AS PERMISSIVE FOR SELECT TO "app_user" USING (exists (select from "lessons" where "lessons"."id" = "lesson_topics"."lesson_id" and true));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "lesson_topics" AS PERMISSIVE FOR DELETE TO "app_user" USING (exists (select from "lessons" where "lessons"."id" = "lesson_topics"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "lesson_topics" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK (exists (select from "lessons" where "lessons"."id" = "lesson_topics"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))
+          and "lessons"."subject_id" = (select "topics"."subject_id" from "topics" where "topics"."id" = "lesson_topics"."topic_id")));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "lessons" AS PERMISSIVE FOR SELECT TO "app_user" USING ("lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[])
+        or exists (
+          select from "class_enrollments" where "class_enrollments"."class_id" = "lessons"."class_id"
+            and "lessons"."date" between "class_enrollments"."start_date" and "class_enrollments"."end_date"));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "lessons" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ((((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))
+        and "lessons"."date" <= (app.get_request_time() at time zone 'Europe/Istanbul')::date
+        and exists (
+          select from "schedule_slots" where "schedule_slots"."id" = "lessons"."slot_id"
+            and "schedule_slots"."institution_id" = "lessons"."institution_id"
+            and "schedule_slots"."class_id" = "lessons"."class_id"
+            and "schedule_slots"."subject_id" = "lessons"."subject_id"
+            and "schedule_slots"."hour" = "lessons"."hour"
+            and "schedule_slots"."weekday" = extract(isodow from "lessons"."date")));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "notification_deliveries" AS PERMISSIVE FOR SELECT TO "app_user" USING ((select true from notifications where id = "notification_deliveries"."notification_id"));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "notifications" AS PERMISSIVE FOR SELECT TO "app_user" USING (("notifications"."recipient_id" = (select app.get_user_id())
       and ("notifications"."student_id" is null or "notifications"."student_id" = any((select app.get_visible_student_ids())::uuid[]))
@@ -426,4 +610,6 @@ CREATE POLICY "allow_admin" ON "result_scores" AS PERMISSIVE FOR ALL TO "app_use
 CREATE POLICY "allow_select" ON "result_subjects" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_subjects"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_subjects"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "result_subjects" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "result_subjects"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "result_topics" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_topics"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_topics"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
-CREATE POLICY "allow_admin" ON "result_topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "result_topics"."institution_id" = (select app.get_institution_id())));
+CREATE POLICY "allow_admin" ON "result_topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "result_topics"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "schedule_slots" AS PERMISSIVE FOR SELECT TO "app_user" USING ("schedule_slots"."class_id" = any((select app.get_visible_class_ids())::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "schedule_slots" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "schedule_slots"."institution_id" = (select app.get_institution_id())));

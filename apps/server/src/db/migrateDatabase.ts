@@ -1,14 +1,12 @@
-import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
 import { BUILT_IN_TOPICS, SUBJECTS } from '@netrota/core/domain/curriculum';
+import { MIGRATIONS_DIRECTORY } from '../assetDirectories';
 import { insertRows } from './insertRows';
 import type { Database, DatabasePools } from './pools';
 import { subjects, topics } from './schema/curriculum';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
 async function storeCurriculum(db: Database): Promise<void> {
   const updateName = sql`on conflict (id) do update set name = excluded.name`;

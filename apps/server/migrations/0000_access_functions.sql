@@ -99,11 +99,12 @@ BEGIN
 END $$;
 
 -- Enqueues one job per element of the JSON array payloads.
-CREATE FUNCTION app.enqueue_jobs(job_name text, payloads json, run_at timestamptz, max_attempts integer)
+CREATE FUNCTION app.enqueue_jobs(
+  job_name text, payloads json, run_at timestamptz, max_attempts integer, priority integer DEFAULT 0)
 RETURNS void LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog, pg_temp AS $$
 BEGIN
   PERFORM graphile_worker.add_jobs(ARRAY(
-    SELECT ROW(job_name, payload, NULL, run_at, max_attempts, NULL, NULL, NULL)::graphile_worker.job_spec
+    SELECT ROW(job_name, payload, NULL, run_at, max_attempts, NULL, priority, NULL)::graphile_worker.job_spec
     FROM json_array_elements(payloads) AS payload));
 END $$;
 

@@ -42,28 +42,33 @@ function getDatabase(client: pg.PoolClient): Database {
   return db;
 }
 
-/**
- * Runs `operation` in a transaction under the row-level security of the session's user. The claims
- * are read from the database, so a sign-out, deactivation or role change applies to the next call.
- */
+export interface SessionClaims {
+  sessionId: string;
+  now: Date;
+}
+
+/** The claims are read from the database, so a sign-out, deactivation or role change applies to the next call. */
+async function beginAsUser(client: pg.PoolClient, { sessionId, now }: SessionClaims): Promise<SessionUser> {
+  // The pool pipelines queries, so these two share one round trip.
+  const [, claims] = await Promise.all([
+    client.query('begin'),
+    client.query<{ user: SessionUser }>({ ...SET_CLAIMS_STATEMENT, values: [sessionId, now.toISOString()] }),
+  ]);
+  const user = claims.rows[0]?.user;
+  if (!user) throw new ApiError('unauthenticated', 'the session has ended');
+  return user;
+}
+
+/** Runs `operation` in a transaction under the row-level security of the session's user. */
 export async function runUserTransaction<Result>(
   requestPool: pg.Pool,
-  { sessionId, now }: { sessionId: string; now: Date },
+  claims: SessionClaims,
   operation: (transaction: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
   const client = await requestPool.connect();
   try {
-    // The pool pipelines queries, so these two share one round trip.
-    const [, claims] = await Promise.all([
-      client.query('begin'),
-      client.query<{ user: SessionUser }>({
-        ...SET_CLAIMS_STATEMENT,
-        values: [sessionId, now.toISOString()],
-      }),
-    ]);
-    const user = claims.rows[0]?.user;
-    if (!user) throw new ApiError('unauthenticated', 'the session has ended');
-    const result = await operation({ db: getDatabase(client), user, now });
+    const user = await beginAsUser(client, claims);
+    const result = await operation({ db: getDatabase(client), user, now: claims.now });
     await client.query('commit');
     client.release();
     return result;
@@ -75,4 +80,29 @@ export async function runUserTransaction<Result>(
     );
     throw error;
   }
+}
+
+/**
+ * Like `runUserTransaction`, in one round trip. `sendQueries` must execute all of its prepared queries
+ * before its first `await`: a later one would follow the commit, and be denied.
+ */
+export async function runPipelinedUserRead<Result>(
+  requestPool: pg.Pool,
+  claims: SessionClaims,
+  sendQueries: (db: Database) => Promise<Result>,
+): Promise<Result> {
+  const client = await requestPool.connect();
+  const socket = client.connection.stream;
+  socket.cork();
+  const steps = [
+    beginAsUser(client, claims),
+    sendQueries(getDatabase(client)),
+    client.query('commit'),
+  ] as const;
+  socket.uncork();
+  const [begin, read, commit] = await Promise.allSettled(steps);
+  client.release(commit.status === 'rejected');
+  if (begin.status === 'rejected') throw begin.reason;
+  if (read.status === 'rejected') throw read.reason;
+  return read.value;
 }

@@ -1,7 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { RouteDefinition } from '@netrota/core/api/route';
-import { runUserTransaction, type UserTransaction } from '../db/runUserTransaction';
+import { runUserTransaction, type SessionClaims, type UserTransaction } from '../db/runUserTransaction';
 import { ApiError } from './ApiError';
 
 export interface RouteInput<Route extends RouteDefinition> {
@@ -37,10 +37,14 @@ export function parseRouteInput<Route extends RouteDefinition>(
   };
 }
 
+export function getSessionClaims(request: FastifyRequest): SessionClaims {
+  return { sessionId: request.user.sessionId, now: request.server.dependencies.clock.getCurrentTime() };
+}
+
 /** Each transaction runs as the request's user, and fails with 403 for a role outside `route.access`. */
 export function createTransactionRunner(request: FastifyRequest, route: RouteDefinition): TransactionRunner {
-  const { pools, clock } = request.server.dependencies;
-  const claims = { sessionId: request.user.sessionId, now: clock.getCurrentTime() };
+  const { pools } = request.server.dependencies;
+  const claims = getSessionClaims(request);
   return (operation) =>
     runUserTransaction(pools.requestPool, claims, (transaction) => {
       const { role } = transaction.user;

@@ -13,6 +13,8 @@ export interface JobDefinition<Payload = unknown> {
   payloadSchema: z.ZodType<Payload>;
   /** A job that throws is retried with exponential backoff, up to this many attempts in all. */
   maxAttempts: number;
+  /** Jobs with a lower value run first. The default is 0. */
+  priority?: number;
   /** A five-field cron expression in UTC, for a job that also runs on a schedule. */
   cronSchedule?: string;
   run(dependencies: Dependencies, payload: Payload, attempt: JobAttempt): Promise<void>;
@@ -32,6 +34,6 @@ export async function enqueueJobs<Payload>(
 ): Promise<void> {
   if (payloads.length === 0) return;
   await db.execute(
-    sql`select app.enqueue_jobs(${job.name}, ${JSON.stringify(payloads)}, ${runAt}, ${job.maxAttempts})`,
+    sql`select app.enqueue_jobs(${job.name}, ${JSON.stringify(payloads)}, ${runAt}, ${job.maxAttempts}, ${job.priority ?? 0})`,
   );
 }

@@ -79,3 +79,13 @@ test('every table has row-level security', async () => {
   );
   expect(rows).toEqual([]);
 });
+
+test("answers 403, not 404, for an unrelated student's result", async () => {
+  expect((await parent.get(`/students/${childB.id}/results/${publishedExamId}`)).status).toBe(403);
+});
+
+test('answers 401 for results after sign-out', async () => {
+  const student = await createStudent();
+  await server.anonymous.post('/auth/logout', { refreshToken: student.refreshToken });
+  expect((await student.get(`/students/${student.id}/results`)).status).toBe(401);
+});

@@ -10,7 +10,7 @@ import { sortBySubject } from '@netrota/core/domain/curriculum';
 import type { SubjectCounts } from '@netrota/core/domain/takenSections';
 import { calculateAverageNet, calculateTrend } from '@netrota/core/domain/trend';
 import { definePreparedQuery } from '../../db/definePreparedQuery';
-import { selectJsonRows } from '../../db/expressions';
+import { selectJsonRows, SINGLE_ROW } from '../../db/expressions';
 import type { Database } from '../../db/pools';
 
 const studentIdPlaceholder = sql.placeholder('studentId');
@@ -70,7 +70,7 @@ const getProgressQuery = definePreparedQuery((db) =>
   db
     .with(db.$with('scoped_results', {}).as(scopedResultsQuery))
     .select({ exams, totalPoints, subjects, topics })
-    .from(sql`(select) as single_row`)
+    .from(SINGLE_ROW)
     .prepare('get_progress'),
 );
 

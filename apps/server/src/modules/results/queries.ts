@@ -2,6 +2,7 @@ import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { ResultSummary, TopicHistoryEntry } from '@netrota/core/api/results';
 import { definePreparedQuery } from '../../db/definePreparedQuery';
+import { aliasColumns, selectJsonRows, SINGLE_ROW } from '../../db/expressions';
 import type { Database } from '../../db/pools';
 import { exams } from '../../db/schema/exams';
 import { resultTopics } from '../../db/schema/results';
@@ -22,18 +23,21 @@ export const resultSummaryColumns = {
   averageChange: resultSummaries.averageChange,
 };
 
+// One JSON value is parsed several times faster than a row per result.
+const resultList = selectJsonRows<ResultSummary>(sql`
+  select ${aliasColumns(resultSummaryColumns)}
+  from result_summaries
+  where student_id = ${sql.placeholder('studentId')} and published
+  order by date desc, created_at desc`);
+
 const getResultListQuery = definePreparedQuery((db) =>
-  db
-    .select(resultSummaryColumns)
-    .from(resultSummaries)
-    .where(and(eq(resultSummaries.studentId, sql.placeholder('studentId')), resultSummaries.published))
-    .orderBy(desc(resultSummaries.date), desc(resultSummaries.createdAt))
-    .prepare('list_results'),
+  db.select({ resultList }).from(SINGLE_ROW).prepare('list_results'),
 );
 
 /** The student's published results, newest first. */
-export function listResults(db: Database, studentId: string): Promise<ResultSummary[]> {
-  return getResultListQuery(db).execute({ studentId });
+export async function listResults(db: Database, studentId: string): Promise<ResultSummary[]> {
+  const [row] = await getResultListQuery(db).execute({ studentId });
+  return row?.resultList ?? [];
 }
 
 export function listTopicHistory(

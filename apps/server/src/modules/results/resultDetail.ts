@@ -7,7 +7,6 @@ import type { Database } from '../../db/pools';
 import { resultRanks } from '../../db/schema/results';
 import { resultSummaries } from '../../db/schema/resultSummaries';
 import { ApiError } from '../../http/ApiError';
-import type { Student } from '../users/getVisibleStudent';
 import { resultSummaryColumns } from './queries';
 
 const studentId = sql.placeholder('studentId');
@@ -17,11 +16,14 @@ const classAverageNet = sql<number | null>`(
   select average_net::float8 from exam_averages
   where exam_id = ${examId} and class_id = result_summaries.class_id and subject_id is null)`;
 
+// AYT has a score per study field; a student with a field gets only that one.
 const scores = selectJsonRows<PublisherScore>(sql`
   select score_type as "scoreType", score, class_rank as "classRank", institution_rank as "institutionRank",
     district_rank as "districtRank", province_rank as "provinceRank", general_rank as "generalRank"
   from result_scores
   where student_id = ${studentId} and exam_id = ${examId}
+    and (result_summaries.type <> 'AYT'
+      or (select coalesce(study_field::text = score_type::text, true) from users where id = ${studentId}))
   order by score_type`);
 
 const subjects = selectJsonRows<SubjectResult>(sql`
@@ -59,16 +61,10 @@ const getResultDetailQuery = definePreparedQuery((db) =>
 /** Row-level security leaves out unpublished ranks and scores, and averages over too few results. */
 export async function getResultDetail(
   db: Database,
-  student: Pick<Student, 'id' | 'studyField'>,
-  requestedExamId: string,
+  key: { studentId: string; examId: string },
 ): Promise<ResultDetail> {
-  const [result] = await getResultDetailQuery(db).execute({ studentId: student.id, examId: requestedExamId });
+  const [result] = await getResultDetailQuery(db).execute(key);
   if (!result)
-    throw new ApiError('not_found', `student ${student.id} has no result in exam ${requestedExamId}`);
-  const studyFieldScore = result.scores.find((score) => score.scoreType === student.studyField);
-  return {
-    ...result,
-    subjects: sortBySubject(result.subjects),
-    scores: studyFieldScore ? [studyFieldScore] : result.scores,
-  };
+    throw new ApiError('not_found', `student ${key.studentId} has no result in exam ${key.examId}`);
+  return { ...result, subjects: sortBySubject(result.subjects) };
 }

@@ -5,23 +5,19 @@ import { registerRoute } from '../../http/registerRoute';
 import { getVisibleStudent } from '../users/getVisibleStudent';
 import { getProgressReport } from './progressReport';
 import { listResults, listTopicHistory } from './queries';
+import { registerStudentRead } from './registerStudentRead';
 import { getResultDetail } from './resultDetail';
 
 export function registerResultRoutes(app: FastifyInstance): void {
-  registerRoute(app, resultRoutes.listResults, async ({ db }, { params }) => {
-    const student = await getVisibleStudent(db, params.studentId);
-    return createSinglePage(await listResults(db, student.id));
-  });
+  registerStudentRead(app, resultRoutes.listResults, async (db, { params }) =>
+    createSinglePage(await listResults(db, params.studentId)),
+  );
 
-  registerRoute(app, resultRoutes.getResult, async ({ db }, { params }) => {
-    const student = await getVisibleStudent(db, params.studentId);
-    return getResultDetail(db, student, params.examId);
-  });
+  registerStudentRead(app, resultRoutes.getResult, (db, { params }) => getResultDetail(db, params));
 
-  registerRoute(app, resultRoutes.getProgress, async ({ db }, { params, query }) => {
-    const student = await getVisibleStudent(db, params.studentId);
-    return getProgressReport(db, student.id, query);
-  });
+  registerStudentRead(app, resultRoutes.getProgress, (db, { params, query }) =>
+    getProgressReport(db, params.studentId, query),
+  );
 
   registerRoute(app, resultRoutes.listTopicHistory, async ({ db }, { params }) => {
     const student = await getVisibleStudent(db, params.studentId);

@@ -99,6 +99,16 @@ CREATE TABLE "topics" (
 );
 --> statement-breakpoint
 ALTER TABLE "topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "deletion_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"user_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	"completed_at" timestamp with time zone,
+	CONSTRAINT "deletion_requests_user_key" UNIQUE("user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "deletion_requests" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "exam_averages" (
 	"institution_id" uuid NOT NULL,
 	"exam_id" uuid NOT NULL,
@@ -426,6 +436,8 @@ ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_averages" ADD CONSTRAINT "exam_averages_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_averages" ADD CONSTRAINT "exam_averages_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "exam_sections" ADD CONSTRAINT "exam_sections_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -480,6 +492,7 @@ CREATE INDEX "attendance_entries_student_index" ON "attendance_entries" USING bt
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "topics_institution_index" ON "topics" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_institution_index" ON "deletion_requests" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date","created_at");--> statement-breakpoint
 CREATE INDEX "homework_lesson_index" ON "homework" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "homework_class_index" ON "homework" USING btree ("class_id","due_date");--> statement-breakpoint
@@ -540,6 +553,9 @@ CREATE POLICY "allow_admin" ON "attendance_entries" AS PERMISSIVE FOR ALL TO "ap
 CREATE POLICY "allow_select" ON "subjects" AS PERMISSIVE FOR SELECT TO "app_user" USING (true);--> statement-breakpoint
 CREATE POLICY "allow_select" ON "topics" AS PERMISSIVE FOR SELECT TO "app_user" USING ("topics"."institution_id" is null or "topics"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "topics"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "deletion_requests" AS PERMISSIVE FOR SELECT TO "app_user" USING ("deletion_requests"."user_id" = (select app.get_user_id()) or ((select app.get_user_role()) = 'admin' and "deletion_requests"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "deletion_requests" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ("deletion_requests"."user_id" = (select app.get_user_id()) and "deletion_requests"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "deletion_requests" AS PERMISSIVE FOR DELETE TO "app_user" USING ("deletion_requests"."user_id" = (select app.get_user_id()));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "exam_averages" AS PERMISSIVE FOR SELECT TO "app_user" USING ("exam_averages"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]) and ("exam_averages"."result_count" >= 5
         or ((select app.get_user_role()) = 'teacher' and "exam_averages"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "exam_averages" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "exam_averages"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint

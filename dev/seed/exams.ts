@@ -87,4 +87,11 @@ export async function seedExams(context: SeedContext): Promise<void> {
   for (const examIndex of EXAM_OFFSETS.keys()) {
     for (const examType of EXAM_TYPES) await seedExam(context, examType, examIndex);
   }
+  // A draft without results, into which dev/samples/tyt-net-list.xlsx can be imported.
+  await createExam(context.db, context.institutionId, {
+    type: 'TYT',
+    title: `TYT Genel Deneme ${EXAM_OFFSETS.length + 1}`,
+    publisher: pickCyclically(PUBLISHERS, EXAM_OFFSETS.length),
+    date: context.today,
+  });
 }

@@ -166,6 +166,14 @@ CREATE TABLE "homework_completions" (
 );
 --> statement-breakpoint
 ALTER TABLE "homework_completions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "column_mappings" (
+	"institution_id" uuid NOT NULL,
+	"header_hash" text NOT NULL,
+	"mapping" jsonb NOT NULL,
+	CONSTRAINT "column_mappings_institution_id_header_hash_pk" PRIMARY KEY("institution_id","header_hash")
+);
+--> statement-breakpoint
+ALTER TABLE "column_mappings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "institutions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -447,6 +455,7 @@ ALTER TABLE "homework" ADD CONSTRAINT "homework_lesson_fk" FOREIGN KEY ("institu
 ALTER TABLE "homework" ADD CONSTRAINT "homework_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "homework_completions" ADD CONSTRAINT "homework_completions_homework_fk" FOREIGN KEY ("institution_id","homework_id") REFERENCES "public"."homework"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "homework_completions" ADD CONSTRAINT "homework_completions_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "column_mappings" ADD CONSTRAINT "column_mappings_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_enrollments" ADD CONSTRAINT "class_enrollments_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_enrollments" ADD CONSTRAINT "class_enrollments_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -571,6 +580,7 @@ CREATE POLICY "allow_select" ON "homework_completions" AS PERMISSIVE FOR SELECT 
           or exists (select from "homework" where "homework"."id" = "homework_completions"."homework_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "homework"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "homework_completions" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ((select app.get_user_role()) = 'student' and "homework_completions"."student_id" = (select app.get_user_id()) and exists (select from "homework" where "homework"."id" = "homework_completions"."homework_id"));--> statement-breakpoint
 CREATE POLICY "allow_delete" ON "homework_completions" AS PERMISSIVE FOR DELETE TO "app_user" USING ("homework_completions"."student_id" = (select app.get_user_id()));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "column_mappings" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "column_mappings"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "institutions" AS PERMISSIVE FOR SELECT TO "app_user" USING ("institutions"."id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "institutions" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "institutions"."id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "terms" AS PERMISSIVE FOR SELECT TO "app_user" USING ("terms"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint

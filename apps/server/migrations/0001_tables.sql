@@ -10,6 +10,8 @@ CREATE TYPE "public"."delivery_status" AS ENUM('sent', 'retrying', 'failed', 'no
 CREATE TYPE "public"."notification_kind" AS ENUM('absence', 'exam', 'homework', 'program', 'general');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('tr', 'en');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('student', 'parent', 'teacher', 'admin');--> statement-breakpoint
+CREATE TYPE "public"."task_kind" AS ENUM('study', 'questions', 'review');--> statement-breakpoint
+CREATE TYPE "public"."task_status" AS ENUM('pending', 'done');--> statement-breakpoint
 CREATE TYPE "public"."score_type" AS ENUM('LGS', 'TYT', 'SAY', 'EA', 'SOZ');--> statement-breakpoint
 CREATE TABLE "announcements" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -322,6 +324,48 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "users" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "program_tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"day" date NOT NULL,
+	"sort_index" integer NOT NULL,
+	"subject_id" text NOT NULL,
+	"topic_id" text,
+	"kind" "task_kind" NOT NULL,
+	"target_questions" integer NOT NULL,
+	"note" text,
+	CONSTRAINT "program_tasks_student_key" UNIQUE("id","student_id","institution_id"),
+	CONSTRAINT "program_tasks_day_in_week" CHECK ("program_tasks"."day" - "program_tasks"."week_start" between 0 and 6),
+	CONSTRAINT "program_tasks_target_range" CHECK ("program_tasks"."target_questions" between 0 and 999),
+	CONSTRAINT "program_tasks_note_length" CHECK (length("program_tasks"."note") <= 200)
+);
+--> statement-breakpoint
+ALTER TABLE "program_tasks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "study_programs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"week_start" date NOT NULL,
+	"author_id" uuid,
+	"version" integer DEFAULT 1 NOT NULL,
+	CONSTRAINT "study_programs_week_key" UNIQUE("student_id","week_start","institution_id"),
+	CONSTRAINT "study_programs_starts_on_monday" CHECK (extract(isodow from "study_programs"."week_start") = 1)
+);
+--> statement-breakpoint
+ALTER TABLE "study_programs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "task_progress" (
+	"task_id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"status" "task_status" NOT NULL,
+	"solved" integer,
+	"changed_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "task_progress_solved_range" CHECK ("task_progress"."solved" between 0 and 999)
+);
+--> statement-breakpoint
+ALTER TABLE "task_progress" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "report_card_grades" (
 	"institution_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,
@@ -478,6 +522,12 @@ ALTER TABLE "parent_children" ADD CONSTRAINT "parent_children_parent_fk" FOREIGN
 ALTER TABLE "parent_children" ADD CONSTRAINT "parent_children_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_tasks" ADD CONSTRAINT "program_tasks_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_tasks" ADD CONSTRAINT "program_tasks_program_fk" FOREIGN KEY ("student_id","week_start","institution_id") REFERENCES "public"."study_programs"("student_id","week_start","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "program_tasks" ADD CONSTRAINT "program_tasks_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "study_programs" ADD CONSTRAINT "study_programs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "study_programs" ADD CONSTRAINT "study_programs_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "task_progress" ADD CONSTRAINT "task_progress_task_fk" FOREIGN KEY ("task_id","student_id","institution_id") REFERENCES "public"."program_tasks"("id","student_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_card_grades" ADD CONSTRAINT "report_card_grades_card_fk" FOREIGN KEY ("student_id","term_id","institution_id") REFERENCES "public"."report_cards"("student_id","term_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_cards" ADD CONSTRAINT "report_cards_term_fk" FOREIGN KEY ("institution_id","term_id") REFERENCES "public"."terms"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_cards" ADD CONSTRAINT "report_cards_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -519,6 +569,9 @@ CREATE INDEX "notifications_announcement_index" ON "notifications" USING btree (
 CREATE INDEX "class_teachers_class_index" ON "class_teachers" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "parent_children_student_index" ON "parent_children" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "users_class_index" ON "users" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "program_tasks_week_index" ON "program_tasks" USING btree ("student_id","week_start");--> statement-breakpoint
+CREATE INDEX "program_tasks_topic_index" ON "program_tasks" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "study_programs_author_index" ON "study_programs" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "report_cards_term_index" ON "report_cards" USING btree ("term_id");--> statement-breakpoint
 CREATE INDEX "exam_results_exam_index" ON "exam_results" USING btree ("exam_id","student_id");--> statement-breakpoint
 CREATE INDEX "exam_results_class_index" ON "exam_results" USING btree ("class_id");--> statement-breakpoint
@@ -621,6 +674,12 @@ CREATE POLICY "allow_select" ON "parent_children" AS PERMISSIVE FOR SELECT TO "a
 CREATE POLICY "allow_admin" ON "parent_children" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "parent_children"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "users" AS PERMISSIVE FOR SELECT TO "app_user" USING ("users"."id" = (select app.get_user_id()) or "users"."id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "users" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "users"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "program_tasks" AS PERMISSIVE FOR SELECT TO "app_user" USING ("program_tasks"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "program_tasks"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "program_tasks" AS PERMISSIVE FOR ALL TO "app_user" USING ((select is_guidance from users where users.id = app.get_user_id()) and "program_tasks"."student_id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "study_programs" AS PERMISSIVE FOR SELECT TO "app_user" USING ("study_programs"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "study_programs"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "study_programs" AS PERMISSIVE FOR ALL TO "app_user" USING ((select is_guidance from users where users.id = app.get_user_id()) and "study_programs"."student_id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "task_progress" AS PERMISSIVE FOR SELECT TO "app_user" USING ("task_progress"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "task_progress"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "task_progress" AS PERMISSIVE FOR ALL TO "app_user" USING ("task_progress"."student_id" = (select app.get_user_id()));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "report_card_grades" AS PERMISSIVE FOR SELECT TO "app_user" USING ("report_card_grades"."student_id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "report_card_grades" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "report_card_grades"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "report_cards" AS PERMISSIVE FOR SELECT TO "app_user" USING ("report_cards"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "report_cards"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint

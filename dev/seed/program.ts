@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { min } from 'date-fns/min';
 import { addDaysToDate, createTurkeyInstant, getWeekStart, listWeekDates } from '@netrota/core/domain/dates';
 import type { StudyItem } from '@netrota/core/domain/priorities';
-import { suggestTasks } from '@netrota/core/domain/programSuggestion';
+import { DEFAULT_DAILY_QUESTION_COUNTS, suggestTasks } from '@netrota/core/domain/programSuggestion';
 import { insertRows } from '../../apps/server/src/db/insertRows';
 import { programTasks, studyPrograms, taskProgress } from '../../apps/server/src/db/schema/program';
 import { listPriorities } from '../../apps/server/src/modules/program/priorities';
@@ -12,14 +12,13 @@ import type { SeedContext } from './seedContext';
 type TaskRow = typeof programTasks.$inferSelect;
 type ProgressRow = typeof taskProgress.$inferSelect;
 
-const DAILY_QUESTION_COUNTS = { LGS: 60, YKS: 80 };
 const NOTES = ['Soru bankası, test 4–5', 'Yanlışlarını deftere yaz', 'Fasikül 3, s. 42–47'];
 
-export function createWeekTaskRows(student: UserRow, items: StudyItem[], weekStart: string): TaskRow[] {
+function createWeekTaskRows(student: UserRow, items: StudyItem[], weekStart: string): TaskRow[] {
   const tasks = suggestTasks(
     items,
     listWeekDates(weekStart),
-    DAILY_QUESTION_COUNTS[student.examTrack ?? 'LGS'],
+    DEFAULT_DAILY_QUESTION_COUNTS[student.examTrack ?? 'LGS'],
   );
   return tasks.map((task, sortIndex) => ({
     ...task,

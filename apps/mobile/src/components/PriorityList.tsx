@@ -2,12 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getSubject } from '@netrota/core/domain/curriculum';
 import { countQuestions } from '@netrota/core/domain/net';
-import { getStudyItemName, type Priority } from '@netrota/core/domain/priorities';
+import {
+  getQualifiedSubjectName,
+  getStudyItemId,
+  getStudyItemName,
+  type Priority,
+} from '@netrota/core/domain/priorities';
 import { useFormatter, useLocale } from '../hooks/useFormatter';
 import { SPACING } from '../theme/metrics';
-import { joinDetails } from '../utils/joinDetails';
 import { AppText } from './AppText';
 import { CardList } from './Card';
 import { SubjectTile } from './IconTile';
@@ -17,11 +20,10 @@ import { AnswerBar } from './results/AnswerBar';
 
 function PriorityRow({ studentId, priority }: { studentId: string; priority: Priority }): ReactNode {
   const { t } = useTranslation('program');
-  const { formatNet, formatSubject } = useFormatter();
+  const { formatNet } = useFormatter();
   const locale = useLocale();
   const navigation = useNavigation();
   const { subjectId, topicId, topicName, wrong, blank } = priority;
-  const { examType } = getSubject(subjectId);
 
   function openHistory(): void {
     if (topicId && topicName)
@@ -36,7 +38,9 @@ function PriorityRow({ studentId, priority }: { studentId: string; priority: Pri
         <Row gap="sm" align="flex-start">
           <Column isFlexible>
             <AppText variant="rowTitle">{getStudyItemName(priority, locale)}</AppText>
-            <AppText variant="caption">{joinDetails(examType, topicId && formatSubject(subjectId))}</AppText>
+            {topicId !== null && (
+              <AppText variant="caption">{getQualifiedSubjectName(subjectId, locale)}</AppText>
+            )}
           </Column>
           <Column align="flex-end">
             <AppText variant="heading" color="error">
@@ -67,7 +71,7 @@ export function PriorityList({
   return (
     <CardList>
       {priorities.map((priority) => (
-        <PriorityRow key={priority.topicId ?? priority.subjectId} studentId={studentId} priority={priority} />
+        <PriorityRow key={getStudyItemId(priority)} studentId={studentId} priority={priority} />
       ))}
     </CardList>
   );

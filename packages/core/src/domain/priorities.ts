@@ -1,4 +1,4 @@
-import { getSubject, getSubjectName, getTopicName, type Locale, type StudyField } from './curriculum';
+import { getSubject, getTopicName, type Locale, type StudyField } from './curriculum';
 import { countQuestions, roundNet, WRONG_PENALTY_DIVISORS, type AnswerCounts } from './net';
 import { MIN_RELIABLE_QUESTION_COUNT } from './successRate';
 import { isInStudyField } from './takenSections';
@@ -23,8 +23,18 @@ export interface Priority extends StudyItemCounts {
   netLossPerExam: number;
 }
 
+export function getStudyItemId({ subjectId, topicId }: StudyItem): string {
+  return topicId ?? subjectId;
+}
+
+/** TYT and AYT share subject names, so theirs include the exam type. */
+export function getQualifiedSubjectName(subjectId: string, locale: Locale): string {
+  const { examType, names } = getSubject(subjectId);
+  return examType === 'LGS' ? names[locale] : `${examType} ${names[locale]}`;
+}
+
 export function getStudyItemName({ subjectId, topicId, topicName }: StudyItem, locale: Locale): string {
-  if (topicId === null || topicName === null) return getSubjectName(subjectId, locale);
+  if (topicId === null || topicName === null) return getQualifiedSubjectName(subjectId, locale);
   return getTopicName({ topicId, topicName }, locale);
 }
 

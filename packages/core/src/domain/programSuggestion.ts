@@ -1,6 +1,7 @@
 import type { StudyItem } from './priorities';
 import type { PlannedTask, TaskKind } from './program';
 
+export const DEFAULT_DAILY_QUESTION_COUNTS = { LGS: 60, YKS: 80 };
 const REVIEW_DELAY_DAY_COUNT = 2;
 
 function createTask(

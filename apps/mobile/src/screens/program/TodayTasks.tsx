@@ -1,6 +1,17 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { ProgramSummary } from '@netrota/core/api/program';
+import { useToday } from '../../hooks/useTurkeyClock';
+import { DayTasks } from './tasks/DayTasks';
 
-export function TodayTasks(props: { studentId: string; summary: ProgramSummary }): null {
-  void props;
-  return null;
+export function TodayTasks({ summary }: { studentId?: string; summary: ProgramSummary }): ReactNode {
+  const { t } = useTranslation('program');
+  const today = useToday();
+  return (
+    <DayTasks
+      title={t('todayTitle')}
+      emptyText={t('noTasksToday')}
+      tasks={summary.week.tasks.filter((task) => task.day === today)}
+    />
+  );
 }

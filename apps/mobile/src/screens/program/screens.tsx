@@ -1,3 +1,9 @@
+import { Stack } from '../../navigation/routes';
+import { ProgramEditorScreen } from './editor/ProgramEditorScreen';
+import { PrioritiesScreen } from './priorities/PrioritiesScreen';
+import { SubjectHistoryScreen } from './priorities/SubjectHistoryScreen';
+import { StudentProgramScreen } from './StudentProgramScreen';
+
 export type ProgramTabParamList = {
   Program: { weekStart?: string } | undefined;
 };
@@ -9,4 +15,11 @@ export type ProgramParamList = {
   SubjectHistory: { studentId: string; subjectId: string };
 };
 
-export const programScreens = null;
+export const programScreens = (
+  <Stack.Group>
+    <Stack.Screen name="StudentProgram" component={StudentProgramScreen} />
+    <Stack.Screen name="ProgramEditor" component={ProgramEditorScreen} />
+    <Stack.Screen name="Priorities" component={PrioritiesScreen} />
+    <Stack.Screen name="SubjectHistory" component={SubjectHistoryScreen} />
+  </Stack.Group>
+);

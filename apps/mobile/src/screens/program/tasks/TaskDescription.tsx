@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getQualifiedSubjectName, getStudyItemName } from '@netrota/core/domain/priorities';
+import type { PlannedTask } from '@netrota/core/domain/program';
+import { AppText } from '../../../components/AppText';
+import { SubjectTile } from '../../../components/IconTile';
+import { Column, Row } from '../../../components/Layout';
+import { PressableScale } from '../../../components/PressableScale';
+import { useLocale } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/metrics';
+import { getSubjectAppearance } from '../../../theme/subjectAppearance';
+import { joinDetails } from '../../../utils/joinDetails';
+
+interface TaskDescriptionProps {
+  task: PlannedTask;
+  solved?: number | null;
+  /** Follows the kind and the question count. */
+  detailIcon?: ReactNode;
+  /** Shown below the text. */
+  children?: ReactNode;
+  onPress?: () => void;
+}
+
+/** The flexible part of a task's row. */
+export function TaskDescription({
+  task,
+  solved = null,
+  detailIcon,
+  children,
+  onPress,
+}: TaskDescriptionProps): ReactNode {
+  const { t } = useTranslation(['program', 'common']);
+  const locale = useLocale();
+  const { subjectId, topicId, kind, targetQuestions, note } = task;
+
+  function formatQuestions(): string | null {
+    if (solved !== null && targetQuestions > 0) return t('task.solvedOfTarget', { solved, targetQuestions });
+    const count = solved ?? targetQuestions;
+    return count > 0 ? t('common:questionCount', { count }) : null;
+  }
+
+  const content = (
+    <>
+      <SubjectTile subjectId={subjectId} />
+      <Column isFlexible>
+        {topicId !== null && (
+          <AppText variant="tiny" color={getSubjectAppearance(subjectId).color}>
+            {getQualifiedSubjectName(subjectId, locale)}
+          </AppText>
+        )}
+        <AppText variant="rowTitle">{getStudyItemName(task, locale)}</AppText>
+        <Row gap="sm">
+          <AppText variant="caption">{joinDetails(t(`kinds.${kind}`), formatQuestions())}</AppText>
+          {detailIcon}
+        </Row>
+        {note ? (
+          <AppText variant="caption" color="onSurface">
+            {note}
+          </AppText>
+        ) : null}
+        {children}
+      </Column>
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <PressableScale onPress={onPress} style={styles.row}>
+      {content}
+    </PressableScale>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.md },
+});

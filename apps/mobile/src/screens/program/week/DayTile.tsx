@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { listWeekDates } from '@netrota/core/domain/dates';
+import { AppText } from '../../../components/AppText';
+import { Row } from '../../../components/Layout';
+import { PressableScale } from '../../../components/PressableScale';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { RADII, SPACING } from '../../../theme/metrics';
+import { createStyleHook } from '../../../theme/useTheme';
+import { joinDetails } from '../../../utils/joinDetails';
+
+// The space between two tiles belongs to their touch targets.
+const TILE_INSET = 3;
+
+interface DayTileProps {
+  day: string;
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+  /** States for screen readers what `children` shows. */
+  description?: string;
+  children?: ReactNode;
+}
+
+export function DayTile({ day, role, isSelected, onPress, description, children }: DayTileProps): ReactNode {
+  const styles = useStyles();
+  const { formatDate } = useFormatter();
+  return (
+    <PressableScale
+      role={role}
+      aria-checked={isSelected}
+      aria-label={joinDetails(formatDate(day, 'withWeekday'), description)}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.tile, isSelected && styles.selected]}>
+        <AppText
+          variant="tiny"
+          color={isSelected ? 'onPrimary' : 'onSurfaceMuted'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {formatDate(day, 'shortWeekday')}
+        </AppText>
+        <AppText
+          variant="heading"
+          color={isSelected ? 'onPrimary' : 'onSurface'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {formatDate(day, 'dayOfMonth')}
+        </AppText>
+        {children}
+      </View>
+    </PressableScale>
+  );
+}
+
+interface DayRowProps {
+  weekStart: string;
+  role: ViewProps['role'];
+  /** Returns a `DayTile` with `day` as its key. */
+  renderDay: (day: string) => ReactNode;
+}
+
+export function DayRow({ weekStart, role, renderDay }: DayRowProps): ReactNode {
+  return (
+    <Row role={role} style={useStyles().row}>
+      {listWeekDates(weekStart).map(renderDay)}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  row: { marginHorizontal: -TILE_INSET },
+  target: { flex: 1, paddingHorizontal: TILE_INSET },
+  tile: {
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  selected: { backgroundColor: colors.primary, borderColor: colors.primary },
+}));

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StudyProgram } from '@netrota/core/api/program';
+import { getWeekStart } from '@netrota/core/domain/dates';
+import { calculatePercent } from '@netrota/core/domain/successRate';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { Column, Row } from '../../../components/Layout';
+import { useTaskTotals } from '../../../hooks/useTaskQueue';
+import { useToday } from '../../../hooks/useTurkeyClock';
+import { CompletionRing } from './CompletionRing';
+
+export function WeekSummaryCard({ program }: { program: StudyProgram }): ReactNode {
+  const { t } = useTranslation('program');
+  const totals = useTaskTotals(program.tasks);
+  const isCurrentWeek = program.weekStart === getWeekStart(useToday());
+  return (
+    <Card>
+      <Row gap="lg">
+        <CompletionRing percent={calculatePercent(totals.doneCount, totals.taskCount)} />
+        <Column isFlexible>
+          <AppText variant="rowTitle">
+            {t(isCurrentWeek ? 'week.currentCompletion' : 'week.completion', { ...totals })}
+          </AppText>
+          {totals.targetQuestionCount > 0 && (
+            <AppText variant="caption">{t('week.questions', { ...totals })}</AppText>
+          )}
+          {totals.missedCount > 0 && (
+            <AppText variant="caption" color="error">
+              {t('week.missed', { count: totals.missedCount })}
+            </AppText>
+          )}
+          {program.authorName !== null && (
+            <AppText variant="caption">{t('week.author', { name: program.authorName })}</AppText>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

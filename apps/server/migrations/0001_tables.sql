@@ -1,12 +1,13 @@
 CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'absent', 'late', 'excused');--> statement-breakpoint
 CREATE TYPE "public"."batch_status" AS ENUM('submitted', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."code_purpose" AS ENUM('invite', 'reset');--> statement-breakpoint
+CREATE TYPE "public"."coach_message_role" AS ENUM('user', 'assistant');--> statement-breakpoint
 CREATE TYPE "public"."exam_track" AS ENUM('LGS', 'YKS');--> statement-breakpoint
 CREATE TYPE "public"."exam_type" AS ENUM('LGS', 'TYT', 'AYT');--> statement-breakpoint
 CREATE TYPE "public"."study_field" AS ENUM('SAY', 'EA', 'SOZ');--> statement-breakpoint
 CREATE TYPE "public"."delivery_channel" AS ENUM('push', 'whatsapp');--> statement-breakpoint
 CREATE TYPE "public"."delivery_failure_reason" AS ENUM('timeout', 'sender_error');--> statement-breakpoint
-CREATE TYPE "public"."delivery_status" AS ENUM('sent', 'retrying', 'failed', 'not_configured');--> statement-breakpoint
+CREATE TYPE "public"."delivery_status" AS ENUM('sent', 'failed', 'not_configured');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('absence', 'exam', 'homework', 'program', 'general');--> statement-breakpoint
 CREATE TYPE "public"."locale" AS ENUM('tr', 'en');--> statement-breakpoint
 CREATE TYPE "public"."user_role" AS ENUM('student', 'parent', 'teacher', 'admin');--> statement-breakpoint
@@ -84,6 +85,25 @@ CREATE TABLE "sessions" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "coach_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "coach_messages_sequence" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"role" "coach_message_role" NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "coach_messages" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "coach_reservations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "coach_reservations" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "subjects" (
 	"id" text PRIMARY KEY NOT NULL,
 	"exam_type" "exam_type" NOT NULL,
@@ -486,6 +506,8 @@ ALTER TABLE "account_codes" ADD CONSTRAINT "account_codes_user_id_users_id_fk" F
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_reservations" ADD CONSTRAINT "coach_reservations_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "topics" ADD CONSTRAINT "topics_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deletion_requests" ADD CONSTRAINT "deletion_requests_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -550,6 +572,8 @@ CREATE INDEX "attendance_batches_teacher_index" ON "attendance_batches" USING bt
 CREATE INDEX "attendance_entries_student_index" ON "attendance_entries" USING btree ("student_id","mark");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "coach_messages_student_index" ON "coach_messages" USING btree ("student_id","created_at");--> statement-breakpoint
+CREATE INDEX "coach_reservations_student_index" ON "coach_reservations" USING btree ("student_id","created_at");--> statement-breakpoint
 CREATE INDEX "topics_institution_index" ON "topics" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "deletion_requests_institution_index" ON "deletion_requests" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date","created_at");--> statement-breakpoint
@@ -564,6 +588,7 @@ CREATE INDEX "lessons_teacher_index" ON "lessons" USING btree ("teacher_id","dat
 CREATE INDEX "notification_deliveries_unsent_index" ON "notification_deliveries" USING btree ("institution_id","attempted_at") WHERE "notification_deliveries"."status" <> 'sent';--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_deduplication_key" ON "notifications" USING btree ("recipient_id","deduplication_key",coalesce(student_id, recipient_id)) WHERE "notifications"."deduplication_key" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_recipient_index" ON "notifications" USING btree ("recipient_id","created_at","sequence_number");--> statement-breakpoint
+CREATE INDEX "notifications_unread_index" ON "notifications" USING btree ("recipient_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "notifications_student_index" ON "notifications" USING btree ("student_id","exam_id");--> statement-breakpoint
 CREATE INDEX "notifications_announcement_index" ON "notifications" USING btree ("announcement_id") WHERE "notifications"."announcement_id" is not null;--> statement-breakpoint
 CREATE INDEX "class_teachers_class_index" ON "class_teachers" USING btree ("class_id");--> statement-breakpoint
@@ -612,6 +637,8 @@ CREATE POLICY "allow_update" ON "attendance_entries" AS PERMISSIVE FOR UPDATE TO
     select from "attendance_batches"
     where "attendance_batches"."lesson_id" = "attendance_entries"."lesson_id" and "attendance_batches"."status" = 'submitted'));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "attendance_entries" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "attendance_entries"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "coach_messages" AS PERMISSIVE FOR ALL TO "app_user" USING ((select app.get_user_role()) = 'student' and "coach_messages"."student_id" = (select app.get_user_id()));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "coach_reservations" AS PERMISSIVE FOR ALL TO "app_user" USING ((select app.get_user_role()) = 'student' and "coach_reservations"."student_id" = (select app.get_user_id()));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "subjects" AS PERMISSIVE FOR SELECT TO "app_user" USING (true);--> statement-breakpoint
 CREATE POLICY "allow_select" ON "topics" AS PERMISSIVE FOR SELECT TO "app_user" USING ("topics"."institution_id" is null or "topics"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "topics" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "topics"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint

@@ -1,5 +1,6 @@
 import fastifyJwt from '@fastify/jwt';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { SOCKET_PROTOCOL } from '@netrota/core/api/sockets';
 import { ApiError } from '../http/ApiError';
 
 export interface AccessTokenClaims {
@@ -15,11 +16,22 @@ declare module '@fastify/jwt' {
 
 const ACCESS_TOKEN_LIFETIME = '15m';
 
+const HEADER_PATTERN = /^Bearer (\S+)$/i;
+const SUBPROTOCOL_PATTERN = new RegExp(`^${SOCKET_PROTOCOL}, *(\\S+)$`);
+
+function extractToken({ ws, headers }: FastifyRequest): string | undefined {
+  const match = ws
+    ? headers['sec-websocket-protocol']?.match(SUBPROTOCOL_PATTERN)
+    : headers.authorization?.match(HEADER_PATTERN);
+  return match?.[1];
+}
+
 /** Requires a valid access token on every route whose definition is not marked `public`. */
 export async function registerAuthentication(app: FastifyInstance): Promise<void> {
   await app.register(fastifyJwt, {
     secret: app.dependencies.tokenSecret,
     sign: { expiresIn: ACCESS_TOKEN_LIFETIME },
+    verify: { extractToken },
   });
 
   // preParsing runs after the onRequest hooks, so a rate limiter there also counts the 401s.

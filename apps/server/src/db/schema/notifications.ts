@@ -1,4 +1,4 @@
-import { isNotNull, sql } from 'drizzle-orm';
+import { isNotNull, not, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -69,6 +69,7 @@ export const notifications = pgTable(
         .on(recipientId, deduplicationKey, sql`coalesce(student_id, recipient_id)`)
         .where(isNotNull(deduplicationKey)),
       index('notifications_recipient_index').on(recipientId, table.createdAt, table.sequenceNumber),
+      index('notifications_unread_index').on(recipientId).where(not(table.read)),
       index('notifications_student_index').on(studentId, examId),
       index('notifications_announcement_index').on(announcementId).where(isNotNull(announcementId)),
       referenceInInstitution('notifications_recipient_fk', [institutionId, recipientId], users).onDelete(

@@ -9,6 +9,7 @@ import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { examResults, resultScores, resultSubjects, resultTopics } from '../../db/schema/results';
+import { getResultDigests, notifyAboutSavedResults } from '../notifications/examNotifications';
 import type { Student } from '../users/getVisibleStudent';
 import type { StoredExam } from './queries';
 import { refreshExamStatistics } from './statistics';
@@ -102,10 +103,14 @@ async function saveBatch(db: Database, exam: StoredExam, results: StudentResult[
  * `findResultProblem`.
  */
 export async function saveResults(
-  { db }: UserTransaction,
+  transaction: UserTransaction,
   exam: StoredExam,
   results: StudentResult[],
 ): Promise<void> {
+  const { db } = transaction;
+  const studentIds = results.map((result) => result.student.id);
+  const previousDigests = await getResultDigests(db, exam.id, studentIds);
   for (const batch of chunk(results, RESULTS_PER_BATCH)) await saveBatch(db, exam, batch);
   await refreshExamStatistics(db, exam);
+  await notifyAboutSavedResults(transaction, exam, studentIds, previousDigests);
 }

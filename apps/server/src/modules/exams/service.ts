@@ -9,6 +9,7 @@ import type { UserTransaction } from '../../db/runUserTransaction';
 import { exams, examSections } from '../../db/schema/exams';
 import { examResults, resultSubjects } from '../../db/schema/results';
 import { ApiError } from '../../http/ApiError';
+import { notifyAboutResults } from '../notifications/examNotifications';
 import { getExam, lockExam, type StoredExam } from './queries';
 
 async function replaceSections(
@@ -72,17 +73,21 @@ export async function createExam(
 }
 
 export async function updateExam(
-  { db }: UserTransaction,
+  transaction: UserTransaction,
   examId: string,
   { sections, ...fields }: ExamChanges,
 ): Promise<StoredExam> {
+  const { db } = transaction;
   const exam = await lockExam(db, examId);
   if (sections) {
     await assertResultsFitSections(db, exam, sections);
     await replaceSections(db, exam, sections);
   }
   if (Object.keys(fields).length > 0) await db.update(exams).set(fields).where(eq(exams.id, examId));
-  return getExam(db, examId);
+  const updatedExam = await getExam(db, examId);
+  if (updatedExam.published && !exam.published)
+    await notifyAboutResults(transaction, updatedExam, 'published');
+  return updatedExam;
 }
 
 export async function deleteExam(db: Database, examId: string): Promise<void> {

@@ -60,11 +60,15 @@ async function findDeliverableNotification(
   return notification;
 }
 
+/** Recognizes the error of `withTimeout`, and that of a sender's own `AbortSignal.timeout`. */
+function isTimeout(error: unknown): boolean {
+  return error instanceof TimeoutError || (error instanceof Error && error.name === 'TimeoutError');
+}
+
 async function sendMessage(
   sender: PushSender | WhatsAppSender | null,
   address: string,
   { title, body }: DeliverableNotification,
-  { isLastAttempt }: JobAttempt,
 ): Promise<DeliveryOutcome> {
   if (!sender) return { status: 'not_configured', failureReason: null };
   try {
@@ -72,8 +76,7 @@ async function sendMessage(
     return { status: 'sent', failureReason: null };
   } catch (error) {
     // Only the reason is kept: a sender's message can hold the phone number.
-    const failureReason = error instanceof TimeoutError ? 'timeout' : 'sender_error';
-    return { status: isLastAttempt ? 'failed' : 'retrying', failureReason };
+    return { status: 'failed', failureReason: isTimeout(error) ? 'timeout' : 'sender_error' };
   }
 }
 
@@ -81,7 +84,7 @@ async function sendMessage(
 export async function deliverNotification(
   { pools, clock, pushSender, whatsAppSender }: Dependencies,
   { notificationId }: { notificationId: string },
-  attempt: JobAttempt,
+  { isLastAttempt }: JobAttempt,
 ): Promise<void> {
   const notification = await findDeliverableNotification(pools.ownerDb, notificationId);
   if (!notification) return;
@@ -91,10 +94,10 @@ export async function deliverNotification(
     { channel: 'whatsapp', sender: whatsAppSender, address: getWhatsAppPhone(notification) },
   ] as const;
 
-  const retryChannels: DeliveryChannel[] = [];
+  const failedChannels: DeliveryChannel[] = [];
   for (const { channel, sender, address } of destinations) {
     if (!address || notification.sentChannels.includes(channel)) continue;
-    const outcome = await sendMessage(sender, address, notification, attempt);
+    const outcome = await sendMessage(sender, address, notification);
     const fields = { ...outcome, attemptedAt: clock.getCurrentTime() };
     await pools.ownerDb
       .insert(notificationDeliveries)
@@ -103,9 +106,10 @@ export async function deliverNotification(
         target: [notificationDeliveries.notificationId, notificationDeliveries.channel],
         set: { ...fields, attemptCount: sql`${notificationDeliveries.attemptCount} + 1` },
       });
-    if (outcome.status === 'retrying') retryChannels.push(channel);
+    if (outcome.status === 'failed') failedChannels.push(channel);
   }
-  if (retryChannels.length > 0) {
-    throw new Error(`notification ${notificationId} failed on channels: ${retryChannels.join(', ')}`);
+  // A job whose last attempt throws would stay in the queue's table.
+  if (failedChannels.length > 0 && !isLastAttempt) {
+    throw new Error(`notification ${notificationId} failed on channels: ${failedChannels.join(', ')}`);
   }
 }

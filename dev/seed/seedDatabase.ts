@@ -4,6 +4,7 @@ import { getTurkeyDate } from '@netrota/core/domain/dates';
 import { institutions } from '../../apps/server/src/db/schema/institutions';
 import type { Dependencies } from '../../apps/server/src/dependencies';
 import { createInstitution } from '../../apps/server/src/modules/institution/createInstitution';
+import { seedAccount } from './account';
 import { seedAnswerKeys } from './answerKeys';
 import { seedCoach } from './coach';
 import { seedExams } from './exams';
@@ -60,6 +61,7 @@ export async function seedDatabaseOnce({ pools, clock }: Dependencies): Promise<
     await seedQuizzes(context);
     await seedCoach(context);
     await seedAnswerKeys(context);
+    await seedAccount(context);
     await seedNotifications(context);
   });
 }

@@ -5,7 +5,7 @@ import { ExamFormScreen } from './form/ExamFormScreen';
 import { ExamOverviewScreen } from './overview/ExamOverviewScreen';
 
 export type ExamsParamList = {
-  ExamForm: { exam?: Exam };
+  ExamForm: { exam?: Exam; isForImport?: boolean };
   ExamOverview: { examId: string };
   ResultEntry: { exam: Exam; studentId?: string };
 };

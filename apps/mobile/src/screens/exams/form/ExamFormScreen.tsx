@@ -28,7 +28,7 @@ const examFormSchema = examFieldsSchema.extend({ type: z.enum(EXAM_TYPES), secti
 
 export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): ReactNode {
   const { t } = useTranslation(['exams', 'common']);
-  const { exam } = route.params;
+  const { exam, isForImport } = route.params;
   const today = useToday();
   const newExamId = useClientId();
   const form = useSchemaForm(
@@ -48,7 +48,7 @@ export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): 
   function openSavedExam({ id }: { id: string }): void {
     allowExit();
     showToast(t('common:saved'));
-    navigation.popTo('ExamOverview', { examId: id });
+    navigation.popTo(isForImport ? 'ResultImport' : 'ExamOverview', { examId: id });
   }
 
   const submitForm = form.handleSubmit(({ type, ...fields }) => {

@@ -386,6 +386,78 @@ CREATE TABLE "task_progress" (
 );
 --> statement-breakpoint
 ALTER TABLE "task_progress" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"author_id" uuid,
+	"subject_id" text NOT NULL,
+	"topic_id" text NOT NULL,
+	"stem" text NOT NULL,
+	"options" text[] NOT NULL,
+	"correct_index" integer NOT NULL,
+	"search_text" text NOT NULL,
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "questions_option_count" CHECK (cardinality("questions"."options") between 2 and 5),
+	CONSTRAINT "questions_correct_index" CHECK ("questions"."correct_index" between 0 and cardinality("questions"."options") - 1)
+);
+--> statement-breakpoint
+ALTER TABLE "questions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "quiz_assignees" (
+	"institution_id" uuid NOT NULL,
+	"quiz_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	CONSTRAINT "quiz_assignees_quiz_id_student_id_pk" PRIMARY KEY("quiz_id","student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "quiz_assignees" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "quiz_attempts" (
+	"institution_id" uuid NOT NULL,
+	"quiz_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"answers" integer[] NOT NULL,
+	"correct_count" integer NOT NULL,
+	"score" numeric(5, 2) NOT NULL,
+	"submitted_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "quiz_attempts_quiz_id_student_id_pk" PRIMARY KEY("quiz_id","student_id")
+);
+--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "quiz_correct_answers" (
+	"quiz_id" uuid NOT NULL,
+	"question_index" integer NOT NULL,
+	"correct_index" integer NOT NULL,
+	CONSTRAINT "quiz_correct_answers_quiz_id_question_index_pk" PRIMARY KEY("quiz_id","question_index")
+);
+--> statement-breakpoint
+ALTER TABLE "quiz_correct_answers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "quiz_questions" (
+	"institution_id" uuid NOT NULL,
+	"quiz_id" uuid NOT NULL,
+	"question_index" integer NOT NULL,
+	"question_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"stem" text NOT NULL,
+	"options" text[] NOT NULL,
+	CONSTRAINT "quiz_questions_quiz_id_question_index_pk" PRIMARY KEY("quiz_id","question_index")
+);
+--> statement-breakpoint
+ALTER TABLE "quiz_questions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "quizzes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"author_id" uuid,
+	"title" text NOT NULL,
+	"subject_id" text,
+	"question_count" integer NOT NULL,
+	"opens_at" timestamp with time zone NOT NULL,
+	"due_at" timestamp with time zone NOT NULL,
+	"is_announced" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "quizzes_institution_key" UNIQUE("institution_id","id"),
+	CONSTRAINT "quizzes_time_order" CHECK ("quizzes"."opens_at" < "quizzes"."due_at"),
+	CONSTRAINT "quizzes_question_count" CHECK ("quizzes"."question_count" between 1 and 50)
+);
+--> statement-breakpoint
+ALTER TABLE "quizzes" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "report_card_grades" (
 	"institution_id" uuid NOT NULL,
 	"student_id" uuid NOT NULL,
@@ -550,6 +622,19 @@ ALTER TABLE "program_tasks" ADD CONSTRAINT "program_tasks_topic_fk" FOREIGN KEY 
 ALTER TABLE "study_programs" ADD CONSTRAINT "study_programs_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "study_programs" ADD CONSTRAINT "study_programs_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "task_progress" ADD CONSTRAINT "task_progress_task_fk" FOREIGN KEY ("task_id","student_id","institution_id") REFERENCES "public"."program_tasks"("id","student_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_assignees" ADD CONSTRAINT "quiz_assignees_quiz_fk" FOREIGN KEY ("institution_id","quiz_id") REFERENCES "public"."quizzes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_assignees" ADD CONSTRAINT "quiz_assignees_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_attempts" ADD CONSTRAINT "quiz_attempts_assignee_fk" FOREIGN KEY ("quiz_id","student_id") REFERENCES "public"."quiz_assignees"("quiz_id","student_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_correct_answers" ADD CONSTRAINT "quiz_correct_answers_question_fk" FOREIGN KEY ("quiz_id","question_index") REFERENCES "public"."quiz_questions"("quiz_id","question_index") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_questions" ADD CONSTRAINT "quiz_questions_quiz_fk" FOREIGN KEY ("institution_id","quiz_id") REFERENCES "public"."quizzes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quizzes" ADD CONSTRAINT "quizzes_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_card_grades" ADD CONSTRAINT "report_card_grades_card_fk" FOREIGN KEY ("student_id","term_id","institution_id") REFERENCES "public"."report_cards"("student_id","term_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_cards" ADD CONSTRAINT "report_cards_term_fk" FOREIGN KEY ("institution_id","term_id") REFERENCES "public"."terms"("institution_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "report_cards" ADD CONSTRAINT "report_cards_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -597,6 +682,14 @@ CREATE INDEX "users_class_index" ON "users" USING btree ("class_id");--> stateme
 CREATE INDEX "program_tasks_week_index" ON "program_tasks" USING btree ("student_id","week_start");--> statement-breakpoint
 CREATE INDEX "program_tasks_topic_index" ON "program_tasks" USING btree ("topic_id");--> statement-breakpoint
 CREATE INDEX "study_programs_author_index" ON "study_programs" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "questions_institution_index" ON "questions" USING btree ("institution_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_subject_index" ON "questions" USING btree ("institution_id","subject_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_topic_index" ON "questions" USING btree ("topic_id","institution_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_author_index" ON "questions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "quiz_assignees_student_index" ON "quiz_assignees" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "quiz_attempts_student_index" ON "quiz_attempts" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "quizzes_author_index" ON "quizzes" USING btree ("author_id","due_at");--> statement-breakpoint
+CREATE INDEX "quizzes_unannounced_index" ON "quizzes" USING btree ("opens_at") WHERE not "quizzes"."is_announced";--> statement-breakpoint
 CREATE INDEX "report_cards_term_index" ON "report_cards" USING btree ("term_id");--> statement-breakpoint
 CREATE INDEX "exam_results_exam_index" ON "exam_results" USING btree ("exam_id","student_id");--> statement-breakpoint
 CREATE INDEX "exam_results_class_index" ON "exam_results" USING btree ("class_id");--> statement-breakpoint
@@ -707,6 +800,19 @@ CREATE POLICY "allow_select" ON "study_programs" AS PERMISSIVE FOR SELECT TO "ap
 CREATE POLICY "allow_all" ON "study_programs" AS PERMISSIVE FOR ALL TO "app_user" USING ((select is_guidance from users where users.id = app.get_user_id()) and "study_programs"."student_id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "task_progress" AS PERMISSIVE FOR SELECT TO "app_user" USING ("task_progress"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "task_progress"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "task_progress" AS PERMISSIVE FOR ALL TO "app_user" USING ("task_progress"."student_id" = (select app.get_user_id()));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "questions" AS PERMISSIVE FOR SELECT TO "app_user" USING ((select app.get_user_role()) = 'teacher' and "questions"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
+CREATE POLICY "allow_all" ON "questions" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'teacher' and "questions"."author_id" = (select app.get_user_id()) and "questions"."institution_id" = (select app.get_institution_id())) and exists (select from "topics" where "topics"."id" = "questions"."topic_id"));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "quiz_assignees" AS PERMISSIVE FOR SELECT TO "app_user" USING ("quiz_assignees"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "quiz_assignees"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "quiz_attempts" AS PERMISSIVE FOR SELECT TO "app_user" USING ("quiz_attempts"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "quiz_attempts"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "quiz_correct_answers" AS PERMISSIVE FOR SELECT TO "app_user" USING (exists (select from "quizzes" where "quizzes"."id" = "quiz_correct_answers"."quiz_id"
+    and (((select app.get_user_role()) = 'teacher' and "quizzes"."author_id" = (select app.get_user_id()) and "quizzes"."institution_id" = (select app.get_institution_id())) or ((select app.get_user_role()) = 'student' and "quizzes"."due_at" <= (select app.get_request_time())))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "quiz_questions" AS PERMISSIVE FOR SELECT TO "app_user" USING (exists (select from "quizzes" where "quizzes"."id" = "quiz_questions"."quiz_id"
+    and (((select app.get_user_role()) = 'teacher' and "quizzes"."author_id" = (select app.get_user_id()) and "quizzes"."institution_id" = (select app.get_institution_id())) or ((select app.get_user_role()) = 'student' and "quizzes"."opens_at" <= (select app.get_request_time())))));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "quizzes" AS PERMISSIVE FOR SELECT TO "app_user" USING (((select app.get_user_role()) = 'teacher' and "quizzes"."author_id" = (select app.get_user_id()) and "quizzes"."institution_id" = (select app.get_institution_id())) or ((select app.get_user_role()) = 'admin' and "quizzes"."institution_id" = (select app.get_institution_id())) or exists (select from "quiz_assignees"
+    where "quiz_assignees"."quiz_id" = "quizzes"."id" and "quiz_assignees"."student_id" = any((select app.get_visible_student_ids())::uuid[])));--> statement-breakpoint
+CREATE POLICY "allow_insert" ON "quizzes" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK (((select app.get_user_role()) = 'teacher' and "quizzes"."author_id" = (select app.get_user_id()) and "quizzes"."institution_id" = (select app.get_institution_id())) and "quizzes"."opens_at" >= (select app.get_request_time()));--> statement-breakpoint
+CREATE POLICY "allow_update" ON "quizzes" AS PERMISSIVE FOR UPDATE TO "app_user" USING (((select app.get_user_role()) = 'teacher' and "quizzes"."author_id" = (select app.get_user_id()) and "quizzes"."institution_id" = (select app.get_institution_id())) and "quizzes"."due_at" > (select app.get_request_time()));--> statement-breakpoint
+CREATE POLICY "allow_delete" ON "quizzes" AS PERMISSIVE FOR DELETE TO "app_user" USING (((select app.get_user_role()) = 'teacher' and "quizzes"."author_id" = (select app.get_user_id()) and "quizzes"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "report_card_grades" AS PERMISSIVE FOR SELECT TO "app_user" USING ("report_card_grades"."student_id" = any((select app.get_visible_student_ids())::uuid[]));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "report_card_grades" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "report_card_grades"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "report_cards" AS PERMISSIVE FOR SELECT TO "app_user" USING ("report_cards"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or ((select app.get_user_role()) = 'admin' and "report_cards"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint

@@ -68,7 +68,6 @@ export const quizzes = defineTranslations({
       assignees: 'Sınıflar ve öğrenciler',
       selectStudents: 'Öğrenci seç: {{className}}',
       selectedStudentCount: '{{selected}} / {{total}} öğrenci',
-      noAssignees: 'En az bir sınıf ya da öğrenci seçin.',
       noClasses:
         'Henüz bir sınıfınız yok. Kurum yöneticiniz sizi bir sınıfa eklediğinde test atayabilirsiniz.',
       opensNow: 'Hemen aç',
@@ -109,7 +108,6 @@ export const quizzes = defineTranslations({
       emptyMessage: 'Öğretmenin bir test atadığında burada göreceksin.',
     },
     take: {
-      progress: 'Soru {{number}} / {{total}}',
       answeredCount: '{{answered}} / {{total}} cevaplandı',
       previous: 'Önceki soru',
       next: 'Sonraki',
@@ -213,7 +211,6 @@ export const quizzes = defineTranslations({
       assignees: 'Classes and students',
       selectStudents: 'Select students: {{className}}',
       selectedStudentCount: '{{selected}} / {{total}} students',
-      noAssignees: 'Select at least one class or student.',
       noClasses: 'You have no class yet. You can assign a quiz once your admin adds you to one.',
       opensNow: 'Open now',
       openDate: 'Opening date',
@@ -253,7 +250,6 @@ export const quizzes = defineTranslations({
       emptyMessage: 'When your teacher assigns a quiz, it will appear here.',
     },
     take: {
-      progress: 'Question {{number}} of {{total}}',
       answeredCount: '{{answered}} / {{total}} answered',
       previous: 'Previous question',
       next: 'Next',

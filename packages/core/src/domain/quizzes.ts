@@ -9,6 +9,10 @@ export type QuizStatus = (typeof QUIZ_STATUSES)[number];
 /** The index of the selected option, or `null` for an unanswered question. */
 export type QuizAnswer = number | null;
 
+export function countAnsweredQuestions(answers: readonly QuizAnswer[]): number {
+  return answers.filter((answer) => answer !== null).length;
+}
+
 export function getQuizStatus(quiz: { opensAt: Date | string; dueAt: Date | string }, now: Date): QuizStatus {
   if (now < new Date(quiz.opensAt)) return 'upcoming';
   return now < new Date(quiz.dueAt) ? 'open' : 'closed';

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import type { QuizMetadata } from '@netrota/core/api/quizSchemas';
+import { formatQuizTime } from '@netrota/core/domain/quizzes';
+import { useFormatter } from '../../hooks/useFormatter';
+import { joinDetails } from '../../utils/joinDetails';
+
+/** Returns a formatter of the line below a quiz's title: `5 soru · Son teslim: 10 Oca 21.00`. */
+export function useQuizCaption(): (quiz: QuizMetadata) => string {
+  const { t } = useTranslation(['quizzes', 'common']);
+  const formatter = useFormatter();
+  return ({ questionCount, status, opensAt, dueAt }) =>
+    joinDetails(
+      t('common:questionCount', { count: questionCount }),
+      t(`time.${status}`, { time: formatQuizTime(status === 'upcoming' ? opensAt : dueAt, formatter) }),
+    );
+}

@@ -3,6 +3,12 @@ import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
+/** Also limits the wait for a free connection of the pool. */
+const CONNECTION_TIMEOUT_MS = 30_000;
+const REQUEST_STATEMENT_TIMEOUT_MS = 30_000;
+const OWNER_STATEMENT_TIMEOUT_MS = 300_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 120_000;
+
 /** A pool, a connection or a transaction. */
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
@@ -20,20 +26,30 @@ export function createDatabase(client: pg.Pool | pg.PoolClient): Database {
 }
 
 function createPool(config: pg.PoolConfig, logger: Logger): pg.Pool {
-  const logError = (error: Error): void =>
-    logger.warn({ reason: error.message }, 'database connection failed');
+  const logError = (err: Error): void => logger.warn({ err }, 'database connection failed');
+  const pool = new pg.Pool({
+    ...config,
+    pipeline: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  });
   // An `error` event without a listener ends the process. The pool listens on idle clients only.
-  return new pg.Pool({ ...config, pipeline: true })
-    .on('error', logError)
-    .on('connect', (client) => client.on('error', logError));
+  return pool.on('error', logError).on('connect', (client) => client.on('error', logError));
 }
 
 export function createPools(databaseUrl: string, logger: Logger): DatabasePools {
   const requestPool = createPool(
-    { connectionString: databaseUrl, options: '-c role=app_anonymous -c jit=off' },
+    {
+      connectionString: databaseUrl,
+      options: '-c role=app_anonymous -c jit=off',
+      statement_timeout: REQUEST_STATEMENT_TIMEOUT_MS,
+    },
     logger,
   );
-  const ownerPool = createPool({ connectionString: databaseUrl }, logger);
+  const ownerPool = createPool(
+    { connectionString: databaseUrl, statement_timeout: OWNER_STATEMENT_TIMEOUT_MS },
+    logger,
+  );
   return {
     requestPool,
     ownerPool,

@@ -1,5 +1,4 @@
 import { Logger, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
-import { unwrapQueryError } from '../db/databaseErrors';
 import type { Dependencies } from '../dependencies';
 import type { JobDefinition } from './defineJob';
 import { JOB_DEFINITIONS } from './jobDefinitions';
@@ -12,8 +11,8 @@ function createTask(dependencies: Dependencies, definition: JobDefinition): Task
     try {
       await definition.run(dependencies, definition.payloadSchema.parse(payload), attempt);
     } catch (error) {
-      // The queue stores and logs the error's message.
-      throw unwrapQueryError(error);
+      // The queue stores and logs the thrown error's message, and the original can quote personal data.
+      throw new Error(`job ${definition.name} failed`, { cause: error });
     }
   };
 }
@@ -23,8 +22,8 @@ export function createWorkerOptions(dependencies: Dependencies): RunnerOptions {
     pgPool: dependencies.pools.ownerPool,
     noHandleSignals: true,
     taskList: Object.fromEntries(JOB_DEFINITIONS.map((job) => [job.name, createTask(dependencies, job)])),
-    logger: new Logger(() => (level: string, message) => {
-      if (level === 'error') dependencies.logger.error(message);
+    logger: new Logger(() => (level: string, message, meta) => {
+      if (level === 'error') dependencies.logger.error({ err: meta?.error }, message);
     }),
   };
 }

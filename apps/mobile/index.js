@@ -1,0 +1,20 @@
+// These two define globals that uuid and partysocket need, so they come first.
+import 'react-native-get-random-values';
+import './src/platform/messageEventPolyfill';
+import { AppRegistry } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/platform/createNativeServices';
+
+const services = createNativeServices();
+
+function Root() {
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -5,6 +5,7 @@ CREATE TYPE "public"."coach_message_role" AS ENUM('user', 'assistant');--> state
 CREATE TYPE "public"."exam_track" AS ENUM('LGS', 'YKS');--> statement-breakpoint
 CREATE TYPE "public"."exam_type" AS ENUM('LGS', 'TYT', 'AYT');--> statement-breakpoint
 CREATE TYPE "public"."study_field" AS ENUM('SAY', 'EA', 'SOZ');--> statement-breakpoint
+CREATE TYPE "public"."invite_status" AS ENUM('mail_queued', 'mail_sent', 'mail_failed', 'code_issued');--> statement-breakpoint
 CREATE TYPE "public"."delivery_channel" AS ENUM('push', 'whatsapp');--> statement-breakpoint
 CREATE TYPE "public"."delivery_failure_reason" AS ENUM('timeout', 'sender_error');--> statement-breakpoint
 CREATE TYPE "public"."delivery_status" AS ENUM('sent', 'failed', 'not_configured');--> statement-breakpoint
@@ -117,7 +118,8 @@ CREATE TABLE "topics" (
 	"institution_id" uuid,
 	"subject_id" text NOT NULL,
 	"name" text NOT NULL,
-	CONSTRAINT "topics_subject_key" UNIQUE("id","subject_id")
+	CONSTRAINT "topics_subject_key" UNIQUE("id","subject_id"),
+	CONSTRAINT "topics_name_key" UNIQUE("institution_id","subject_id","name")
 );
 --> statement-breakpoint
 ALTER TABLE "topics" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -217,6 +219,14 @@ CREATE TABLE "terms" (
 );
 --> statement-breakpoint
 ALTER TABLE "terms" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "invites" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"institution_id" uuid NOT NULL,
+	"status" "invite_status" NOT NULL,
+	"invited_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "invites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "class_enrollments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"institution_id" uuid NOT NULL,
@@ -595,6 +605,7 @@ ALTER TABLE "homework_completions" ADD CONSTRAINT "homework_completions_homework
 ALTER TABLE "homework_completions" ADD CONSTRAINT "homework_completions_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "column_mappings" ADD CONSTRAINT "column_mappings_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_user_fk" FOREIGN KEY ("institution_id","user_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_enrollments" ADD CONSTRAINT "class_enrollments_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "class_enrollments" ADD CONSTRAINT "class_enrollments_student_fk" FOREIGN KEY ("institution_id","student_id") REFERENCES "public"."users"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "covered_topics" ADD CONSTRAINT "covered_topics_lesson_fk" FOREIGN KEY ("institution_id","lesson_id") REFERENCES "public"."lessons"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -659,7 +670,6 @@ CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("se
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "coach_messages_student_index" ON "coach_messages" USING btree ("student_id","created_at");--> statement-breakpoint
 CREATE INDEX "coach_reservations_student_index" ON "coach_reservations" USING btree ("student_id","created_at");--> statement-breakpoint
-CREATE INDEX "topics_institution_index" ON "topics" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "deletion_requests_institution_index" ON "deletion_requests" USING btree ("institution_id");--> statement-breakpoint
 CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date","created_at");--> statement-breakpoint
 CREATE INDEX "homework_lesson_index" ON "homework" USING btree ("lesson_id");--> statement-breakpoint
@@ -679,6 +689,7 @@ CREATE INDEX "notifications_announcement_index" ON "notifications" USING btree (
 CREATE INDEX "class_teachers_class_index" ON "class_teachers" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "parent_children_student_index" ON "parent_children" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "users_class_index" ON "users" USING btree ("class_id");--> statement-breakpoint
+CREATE INDEX "users_name_index" ON "users" USING btree ("institution_id",full_name collate "tr-x-icu","id");--> statement-breakpoint
 CREATE INDEX "program_tasks_week_index" ON "program_tasks" USING btree ("student_id","week_start");--> statement-breakpoint
 CREATE INDEX "program_tasks_topic_index" ON "program_tasks" USING btree ("topic_id");--> statement-breakpoint
 CREATE INDEX "study_programs_author_index" ON "study_programs" USING btree ("author_id");--> statement-breakpoint
@@ -758,6 +769,7 @@ CREATE POLICY "allow_select" ON "institutions" AS PERMISSIVE FOR SELECT TO "app_
 CREATE POLICY "allow_admin" ON "institutions" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "institutions"."id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "terms" AS PERMISSIVE FOR SELECT TO "app_user" USING ("terms"."institution_id" = (select app.get_institution_id()));--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "terms" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "terms"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "invites" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role()) = 'admin' and "invites"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "class_enrollments" AS PERMISSIVE FOR SELECT TO "app_user" USING ("class_enrollments"."student_id" = any((select app.get_visible_student_ids())::uuid[]) or (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "class_enrollments"."class_id" = any((select app.get_visible_class_ids())::uuid[])));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "covered_topics" AS PERMISSIVE FOR SELECT TO "app_user" USING (exists (select from "lessons" where "lessons"."id" = "covered_topics"."lesson_id" and true));--> statement-breakpoint
 CREATE POLICY "allow_all" ON "covered_topics" AS PERMISSIVE FOR ALL TO "app_user" USING (exists (select from "lessons" where "lessons"."id" = "covered_topics"."lesson_id" and (((select app.get_user_role()) = 'teacher' or (select app.get_user_role()) = 'admin') and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint

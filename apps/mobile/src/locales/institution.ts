@@ -1,3 +1,142 @@
 import { defineTranslations } from '../i18n/defineTranslations';
 
-export const institution = defineTranslations({ tr: {}, en: {} });
+export const institution = defineTranslations({
+  tr: {
+    name: 'Kurum adı',
+    editName: 'Kurum adını düzenle',
+    nameHint: 'Davetlerde ve uygulamada herkes bu adı görür.',
+    sections: { rules: 'Kurallar', education: 'Eğitim', communication: 'İletişim ve gizlilik' },
+    switches: {
+      messagingAllowed: {
+        title: 'Velilere bildirim',
+        hint: 'Kapalıyken veliler bildirimleri yalnızca uygulamada görür',
+      },
+      whatsappAllowed: {
+        title: 'WhatsApp mesajları',
+        hint: 'Velilere bildirim açıksa telefonu kayıtlı velilere gider',
+      },
+      attendanceApprovalRequired: {
+        title: 'Yoklama onayı',
+        hint: 'Veliler yoklamayı siz onayladıktan sonra görür',
+      },
+    },
+    links: {
+      Terms: { title: 'Dönemler', hint: 'Karne ve devamsızlık dönemleri' },
+      OwnTopics: { title: 'Kurumun konuları', hint: 'Müfredata eklediğiniz konular' },
+      ReportCardImport: { title: 'Karne yükle', hint: 'Notları Excel ya da CSV dosyasından aktarın' },
+      Announcement: { title: 'Duyuru yap', hint: 'Bir sınıfa ya da tüm kuruma' },
+      DeliveryLog: { title: 'Gönderim kayıtları', hint: 'Bildirim ve WhatsApp gönderimleri' },
+      DeletionRequests: { title: 'Veri silme talepleri', hint: 'Kullanıcıların talepleri' },
+    },
+    terms: {
+      add: 'Dönem ekle',
+      edit: 'Dönemi düzenle',
+      name: 'Dönem adı',
+      startDate: 'Başlangıç',
+      endDate: 'Bitiş',
+      current: 'Şu an',
+      noCurrentTerm: 'Bugünü kapsayan bir dönem yok.',
+      emptyTitle: 'Henüz dönem yok',
+      emptyMessage: 'Karneler ve devamsızlık sayıları döneme göre tutulur.',
+      delete: 'Dönemi sil',
+      deleted: 'Dönem silindi',
+    },
+    topics: {
+      add: 'Konu ekle',
+      edit: 'Konuyu düzenle',
+      subject: 'Ders',
+      name: 'Konu adı',
+      emptyTitle: 'Henüz konu eklemediniz',
+      emptyMessage:
+        'LGS, TYT ve AYT konuları hazır. Eksik bulduğunuz konuyu ekleyin; sonuçlarda, programlarda ve sorularda kullanın.',
+      delete: 'Konuyu sil',
+      deleted: 'Konu silindi',
+    },
+    deleteMessage: '“{{name}}” kalıcı olarak silinecek.',
+    setup: {
+      title: 'Kurumunuzu hazırlayın',
+      progressUnit: '/ {{total}} adım tamamlandı',
+      done: 'Tamamlandı',
+      classes: { title: 'Sınıfları oluşturun', hint: 'İlk sınıfınızı ekleyin' },
+      people: { title: 'Öğrenci ve velileri ekleyin', hint: 'Listenizi yükleyin; sınıflar da oluşur' },
+      schedule: { title: 'Ders programını girin', hint: 'Öğretmenler yoklama alabilsin' },
+      exam: { title: 'İlk denemeyi ekleyin', hint: 'Ardından sonuç dosyasını yükleyin' },
+    },
+    shortcuts: { importResults: 'Sonuç yükle', announce: 'Duyuru yap' },
+    errors: {
+      term_overlap: 'Bu tarihler başka bir dönemle çakışıyor: {{termName}}',
+      term_in_use: 'Bu döneme ait karneler olduğu için dönem silinemez.',
+      topic_name_taken: 'Bu derste aynı adla bir konu zaten var.',
+      topic_in_use: 'Bu konu sonuçlarda, programlarda ya da sorularda kullanıldığı için silinemez.',
+    },
+  },
+  en: {
+    name: 'Institution name',
+    editName: 'Edit the name',
+    nameHint: 'Everyone sees this name in invites and in the app.',
+    sections: { rules: 'Rules', education: 'Teaching', communication: 'Communication and privacy' },
+    switches: {
+      messagingAllowed: {
+        title: 'Parent messaging',
+        hint: 'When off, parents see notifications only in the app',
+      },
+      whatsappAllowed: {
+        title: 'WhatsApp messages',
+        hint: 'Sent to parents with a phone number while messaging is on',
+      },
+      attendanceApprovalRequired: {
+        title: 'Attendance approval',
+        hint: 'Parents see attendance only after you approve it',
+      },
+    },
+    links: {
+      Terms: { title: 'Terms', hint: 'Periods for report cards and absences' },
+      OwnTopics: { title: 'Own topics', hint: 'Topics you added to the curriculum' },
+      ReportCardImport: { title: 'Import report cards', hint: 'Grades from an Excel or CSV file' },
+      Announcement: { title: 'Make an announcement', hint: 'To a class or the whole institution' },
+      DeliveryLog: { title: 'Delivery log', hint: 'Push and WhatsApp deliveries' },
+      DeletionRequests: { title: 'Data deletion requests', hint: 'Requests from your users' },
+    },
+    terms: {
+      add: 'Add term',
+      edit: 'Edit term',
+      name: 'Term name',
+      startDate: 'Start',
+      endDate: 'End',
+      current: 'Current',
+      noCurrentTerm: 'No term covers today.',
+      emptyTitle: 'No terms yet',
+      emptyMessage: 'Report cards and absence counts are kept by term.',
+      delete: 'Delete term',
+      deleted: 'Term deleted',
+    },
+    topics: {
+      add: 'Add topic',
+      edit: 'Edit topic',
+      subject: 'Subject',
+      name: 'Topic name',
+      emptyTitle: 'No topics of your own yet',
+      emptyMessage:
+        'The LGS, TYT and AYT topics are built in. Add any that you miss, and use it in results, programs and questions.',
+      delete: 'Delete topic',
+      deleted: 'Topic deleted',
+    },
+    deleteMessage: '“{{name}}” will be deleted permanently.',
+    setup: {
+      title: 'Set up your institution',
+      progressUnit: '/ {{total}} steps done',
+      done: 'Done',
+      classes: { title: 'Create classes', hint: 'Add your first class' },
+      people: { title: 'Add students and parents', hint: 'Import your roster; it creates classes too' },
+      schedule: { title: 'Enter the weekly schedule', hint: 'So that teachers can take attendance' },
+      exam: { title: 'Add the first exam', hint: 'Then import its result file' },
+    },
+    shortcuts: { importResults: 'Import results', announce: 'Announce' },
+    errors: {
+      term_overlap: 'These dates overlap another term: {{termName}}',
+      term_in_use: 'This term has report cards, so it cannot be deleted.',
+      topic_name_taken: 'This subject already has a topic with this name.',
+      topic_in_use: 'Results, programs or questions use this topic, so it cannot be deleted.',
+    },
+  },
+});

@@ -1,11 +1,26 @@
 import { z } from 'zod';
 import { EXAM_TRACKS, STUDY_FIELDS } from '../domain/curriculum';
-import { STAFF_ROLES } from '../domain/users';
-import { userSummarySchema } from './people';
+import { GRADUATE_GRADE_LEVEL, STAFF_ROLES } from '../domain/users';
+import { selectedUserIdsSchema, userSummarySchema } from './people';
 import { defineRoute } from './route';
-import { createPageSchema, idSchema } from './schemas';
+import { clientIdSchema, createdSchema, createPageSchema, idSchema, nameSchema } from './schemas';
+
+const MAX_CLASS_TEACHER_COUNT = 100;
 
 export const classParamsSchema = z.object({ classId: idSchema });
+
+export const classFieldsSchema = z.object({
+  name: nameSchema,
+  gradeLevel: z.int().min(1).max(GRADUATE_GRADE_LEVEL),
+  examTrack: z.enum(EXAM_TRACKS),
+  teacherIds: z.array(idSchema).max(MAX_CLASS_TEACHER_COUNT),
+});
+export type ClassFields = z.output<typeof classFieldsSchema>;
+
+const newClassSchema = classFieldsSchema
+  .partial({ examTrack: true, teacherIds: true })
+  .extend({ id: clientIdSchema });
+export type NewClass = z.output<typeof newClassSchema>;
 
 const classSummarySchema = z.object({
   id: z.string(),
@@ -43,5 +58,36 @@ export const classRoutes = {
     access: STAFF_ROLES,
     params: classParamsSchema,
     response: classDetailSchema,
+  }),
+  createClass: defineRoute({
+    method: 'POST',
+    path: '/classes',
+    summary: "Create a class; its track defaults to its grade's",
+    access: ['admin'],
+    body: newClassSchema,
+    response: createdSchema,
+  }),
+  updateClass: defineRoute({
+    method: 'PATCH',
+    path: '/classes/:classId',
+    summary: 'Edit a class or replace its teachers',
+    access: ['admin'],
+    params: classParamsSchema,
+    body: classFieldsSchema.partial(),
+  }),
+  deleteClass: defineRoute({
+    method: 'DELETE',
+    path: '/classes/:classId',
+    summary: 'Delete a class that has no students',
+    access: ['admin'],
+    params: classParamsSchema,
+  }),
+  moveStudents: defineRoute({
+    method: 'POST',
+    path: '/classes/:classId/students',
+    summary: 'Move students into the class and onto its track',
+    access: ['admin'],
+    params: classParamsSchema,
+    body: z.object({ studentIds: selectedUserIdsSchema }),
   }),
 };

@@ -1,4 +1,4 @@
-import { userRoutes } from '@netrota/core/api/people';
+import { userRoutes } from '@netrota/core/api/users';
 import { useApiQuery, type ApiQuery } from '../api/useApiQuery';
 
 export function useTeachers(): ApiQuery<typeof userRoutes.listTeachers> {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { integer, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { EXAM_TRACKS, EXAM_TYPES, STUDY_FIELDS } from '@netrota/core/domain/curriculum';
 import { allowAdmin, allowCommand, isOwnInstitution } from '../policies';
 import { institutions } from './institutions';
@@ -32,7 +32,7 @@ export const topics = pgTable(
   },
   (table) => [
     unique('topics_subject_key').on(table.id, table.subjectId),
-    index('topics_institution_index').on(table.institutionId),
+    unique('topics_name_key').on(table.institutionId, table.subjectId, table.name),
     allowCommand('select', sql`${table.institutionId} is null or ${isOwnInstitution(table.institutionId)}`),
     allowAdmin(table),
   ],

@@ -70,6 +70,7 @@ export const users = pgTable(
     unique('users_student_number_key').on(table.studentNumber, table.institutionId),
     referenceInInstitution('users_class_fk', [table.institutionId, table.classId], classes),
     index('users_class_index').on(table.classId),
+    index('users_name_index').on(table.institutionId, sql`full_name collate "tr-x-icu"`, table.id),
     check('users_class_only_for_students', sql`${table.role} = 'student' or ${table.classId} is null`),
     check('users_guidance_only_for_teachers', sql`${table.role} = 'teacher' or not ${table.isGuidance}`),
     allowCommand('select', sql`${isCurrentUser(table.id)} or ${isRelatedStudent(table.id)}`),

@@ -2,14 +2,14 @@ import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import type { ClassDetail, ClassStudent, ClassSummary } from '@netrota/core/api/classes';
 import { collateTurkish } from '../../db/expressions';
 import type { Database } from '../../db/pools';
-import { classes, classTeachers, users } from '../../db/schema/people';
+import { classes, users } from '../../db/schema/people';
 import { ApiError } from '../../http/ApiError';
 import { userStatus } from './userQueries';
 
 const classSummaryColumns = {
   ...getTableColumns(classes),
   studentCount: sql<number>`(select count(*)::int from users where class_id = classes.id and deactivated_at is null)`,
-  teacherIds: sql<string[]>`array(select teacher_id from class_teachers where class_id = classes.id)`,
+  teacherIds: sql<string[]>`array(select id from app.list_class_teachers(classes.id))`,
 };
 
 export function listClasses(db: Database, institutionId: string): Promise<ClassSummary[]> {
@@ -37,11 +37,10 @@ function listClassStudents(db: Database, classId: string): Promise<ClassStudent[
 }
 
 function listClassTeachers(db: Database, classId: string): Promise<ClassDetail['teachers']> {
-  const fullName = sql<string>`app.get_staff_name(${classTeachers.teacherId})`;
+  const fullName = sql<string>`full_name`;
   return db
-    .select({ id: classTeachers.teacherId, fullName })
-    .from(classTeachers)
-    .where(eq(classTeachers.classId, classId))
+    .select({ id: sql<string>`id`, fullName })
+    .from(sql`app.list_class_teachers(${classId})`)
     .orderBy(collateTurkish(fullName));
 }
 

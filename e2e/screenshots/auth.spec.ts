@@ -17,3 +17,21 @@ defineTour(
     await captureState('activation-invalid');
   },
 );
+
+defineTour('auth', 'password reset', async (tour) => {
+  const { t, fillField, pressButton, captureScreen, captureState } = tour;
+  await tour.openApp(null);
+  await pressButton(t('auth:forgotPassword.title'));
+  await captureScreen('forgot-password');
+  await pressButton(t('auth:forgotPassword.submit'));
+  await captureState('forgot-password-invalid');
+  await fillField(t('auth:email'), 'elif@example.com');
+  await pressButton(t('auth:forgotPassword.submit'));
+  await tour.findText(t('auth:reset.title')).waitFor();
+  await captureScreen('reset-password');
+  await fillField(t('auth:reset.code'), 'AAAAA-AAAAA');
+  await fillField(t('auth:newPassword'), 'second-password');
+  await pressButton(t('auth:reset.submit'));
+  await tour.findText(t('auth:errors.invalid_code')).waitFor();
+  await captureState('reset-password-refused');
+});

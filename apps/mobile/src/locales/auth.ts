@@ -16,6 +16,23 @@ export const auth = defineTranslations({
       emailHint: 'Kuruma bildirdiğiniz adres. Bildirmediyseniz kullandığınız bir adresi yazın.',
       submit: 'Hesabımı aç',
     },
+    newPassword: 'Yeni şifre',
+    signOutForLink: 'Bu bağlantı yalnızca çıkış yapıldıktan sonra açılabilir.',
+    forgotPassword: {
+      title: 'Şifremi unuttum',
+      introduction: 'E-posta adresinizi yazın; yeni şifre belirlemeniz için bir bağlantı ve kod gönderelim.',
+      submit: 'Bağlantı gönder',
+      haveCode: 'Kodum var',
+      haveCodeHint: 'E-posta alamıyorsanız kurumunuz da kod verebilir',
+    },
+    reset: {
+      title: 'Yeni şifre belirleyin',
+      sent: 'Bu adresle açılmış bir hesap varsa bağlantı ve kod gönderildi: {{email}}',
+      introduction: 'Kod bir saat geçerlidir. Şifreniz değişince diğer cihazlardaki oturumlarınız kapanır.',
+      code: 'Şifre yenileme kodu',
+      submit: 'Kaydet ve giriş yap',
+      requestNewCode: 'Yeni kod iste',
+    },
     errors: {
       invalid_credentials: 'E-posta veya şifre hatalı.',
       invalid_refresh_token: 'Oturumunuz sona erdi. Yeniden giriş yapın.',
@@ -40,6 +57,24 @@ export const auth = defineTranslations({
       inviteCode: 'Invite code',
       emailHint: 'The address you gave your institution. If you gave none, enter one that you use.',
       submit: 'Activate',
+    },
+    newPassword: 'New password',
+    signOutForLink: 'Sign out first, then open this link again.',
+    forgotPassword: {
+      title: 'Forgot password',
+      introduction:
+        'Enter your e-mail address, and we will send a link and a code for choosing a new password.',
+      submit: 'Send link',
+      haveCode: 'I have a code',
+      haveCodeHint: 'If you cannot receive e-mail, your institution can give you one',
+    },
+    reset: {
+      title: 'Choose a new password',
+      sent: 'If an account has this address, a link and a code were sent: {{email}}',
+      introduction: 'A code is valid for one hour. The new password signs you out on your other devices.',
+      code: 'Reset code',
+      submit: 'Save and sign in',
+      requestNewCode: 'Request a new code',
     },
     errors: {
       invalid_credentials: 'Wrong e-mail or password.',

@@ -1,3 +1,75 @@
 import { defineTranslations } from '../i18n/defineTranslations';
 
-export const reportCards = defineTranslations({ tr: {}, en: {} });
+export const reportCards = defineTranslations({
+  tr: {
+    title: 'Karneler',
+    reportCard: 'Karne',
+    add: 'Karne ekle',
+    edit: 'Karneyi düzenle',
+    averageOf: '{{count}} dersin ortalaması',
+    sincePrevious: 'önceki karneye göre',
+    previousScore: 'Önceki {{score}}',
+    empty: {
+      title: 'Henüz karne yok',
+      message: 'Kurum dönem notlarını girdiğinde burada görünecek.',
+      adminMessage: 'Dönem notlarını girin; öğrenci, velileri ve öğretmenleri hemen görsün.',
+    },
+    noTerm: {
+      title: 'Karne eklenecek dönem yok',
+      message: 'Var olan bir karneyi düzenleyin ya da Kurum sekmesinden yeni bir dönem ekleyin.',
+    },
+    form: {
+      term: 'Dönem',
+      grades: 'Dersler ve notlar',
+      gradesHint: 'Notu boş bırakılan ders karnede yer almaz.',
+      subjectLabel: '{{number}}. ders',
+      subjectPlaceholder: 'Ders adı',
+      scoreLabel: 'Not: {{subject}}',
+      addSubject: 'Ders ekle',
+      visibilityNote: 'Öğrenci, velileri ve öğretmenleri hemen görür.',
+      delete: 'Karneyi sil',
+      deleteMessage: 'Öğrencinin bu döneme ait tüm karne notları silinir. Bu işlem geri alınamaz.',
+      deleted: 'Karne silindi',
+    },
+    errors: {
+      no_grades: 'En az bir dersin notu girilmeli.',
+      duplicate_grade_subject: 'Aynı ders birden fazla kez yazılmış.',
+    },
+  },
+  en: {
+    title: 'Report cards',
+    reportCard: 'Report card',
+    add: 'Add report card',
+    edit: 'Edit report card',
+    averageOf: 'average of {{count}} subjects',
+    averageOf_one: 'in {{count}} subject',
+    sincePrevious: 'since the previous card',
+    previousScore: 'Was {{score}}',
+    empty: {
+      title: 'No report card yet',
+      message: 'It will appear here once the institution enters the grades.',
+      adminMessage: 'Enter the grades of a term; the student, parents and teachers see them at once.',
+    },
+    noTerm: {
+      title: 'No term to add a card to',
+      message: 'Edit an existing report card, or add a term on the Institution tab.',
+    },
+    form: {
+      term: 'Term',
+      grades: 'Subjects and scores',
+      gradesHint: 'A subject without a score is left off the card.',
+      subjectLabel: 'Subject {{number}}',
+      subjectPlaceholder: 'Subject name',
+      scoreLabel: 'Score: {{subject}}',
+      addSubject: 'Add subject',
+      visibilityNote: 'The student, parents and teachers see it at once.',
+      delete: 'Delete report card',
+      deleteMessage: 'All of the student’s grades for this term will be deleted. This cannot be undone.',
+      deleted: 'Report card deleted',
+    },
+    errors: {
+      no_grades: 'Enter the score of at least one subject.',
+      duplicate_grade_subject: 'The same subject is entered more than once.',
+    },
+  },
+});

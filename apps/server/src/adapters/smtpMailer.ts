@@ -6,10 +6,9 @@ const TIMEOUT_MS = 15_000;
 
 const smtpFailureSchema = z.object({ code: z.string(), responseCode: z.number() }).partial().catch({});
 
-/** nodemailer's error quotes the recipient's address, and the job queue stores and logs what is thrown. */
+/** nodemailer's error holds the recipient's address in several fields, so only its codes are kept. */
 function createRedactedError(error: unknown): Error {
-  const { code = 'unknown', responseCode = 'none' } = smtpFailureSchema.parse(error);
-  return new Error(`SMTP delivery failed: code ${code}, responseCode ${responseCode}`);
+  return Object.assign(new Error('SMTP delivery failed'), smtpFailureSchema.parse(error));
 }
 
 /** `url` is a nodemailer connection URL, such as `smtps://user:password@mail.example.com`. */

@@ -61,7 +61,7 @@ test('reports a refused recipient without the address', async () => {
     onRcptTo: ({ address }, _, callback) => callback(new Error(`${address} does not exist`)),
   });
   await expect(mailer.send(MESSAGE)).rejects.toStrictEqual(
-    new Error('SMTP delivery failed: code EENVELOPE, responseCode 550'),
+    Object.assign(new Error('SMTP delivery failed'), { code: 'EENVELOPE', responseCode: 550 }),
   );
 });
 
@@ -69,5 +69,5 @@ test('times out when the server sends no greeting in 15 seconds', async () => {
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'], shouldAdvanceTime: true });
   onTestFinished(() => void vi.useRealTimers());
   const { mailer } = await startSmtpServer({ onConnect: () => vi.advanceTimersByTimeAsync(15_000) });
-  await expect(mailer.send(MESSAGE)).rejects.toThrow('ETIMEDOUT');
+  await expect(mailer.send(MESSAGE)).rejects.toMatchObject({ code: 'ETIMEDOUT' });
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { EXAM_TRACKS } from '../domain/curriculum';
 import { foldText } from '../domain/text';
 import { USER_ROLES } from '../domain/users';
 import { defineRoute } from './route';
@@ -40,6 +41,14 @@ const reportCardSchema = z.object({
 });
 export type ReportCard = z.output<typeof reportCardSchema>;
 
+const reportCardListSchema = createPageSchema(reportCardSchema).extend({
+  examTrack: z
+    .enum(EXAM_TRACKS)
+    .nullable()
+    .describe("The student's track, which suggests a first card's subjects"),
+});
+export type ReportCardList = z.output<typeof reportCardListSchema>;
+
 export const reportCardSummarySchema = z.object({ latest: reportCardSchema.optional() });
 export type ReportCardSummary = z.output<typeof reportCardSummarySchema>;
 
@@ -52,7 +61,7 @@ export const reportCardRoutes = {
     summary: "List all of a student's report cards, latest term first",
     access: USER_ROLES,
     params: studentParamsSchema,
-    response: createPageSchema(reportCardSchema),
+    response: reportCardListSchema,
   }),
   saveReportCard: defineRoute({
     method: 'PUT',

@@ -1,4 +1,5 @@
 import { SUBJECTS, type ExamTrack } from './curriculum';
+import { roundNet } from './net';
 import { foldText } from './text';
 
 /** The subjects with which a student's first report card starts, named as on a Turkish report card. */
@@ -17,7 +18,7 @@ export function findGradeSubjectId(subjectName: string): string | undefined {
   return SUBJECT_LABELS.find(({ foldedLabel }) => foldedLabel === foldedName)?.subjectId;
 }
 
-/** The unweighted mean. `grades` must not be empty. */
+/** The unweighted mean, rounded to 2 decimals like a net. `grades` must not be empty. */
 export function calculateAverageScore(grades: readonly { score: number }[]): number {
-  return grades.reduce((sum, { score }) => sum + score, 0) / grades.length;
+  return roundNet(grades.reduce((sum, { score }) => sum + score, 0) / grades.length);
 }

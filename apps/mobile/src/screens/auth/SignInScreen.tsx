@@ -1,4 +1,3 @@
-import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,21 +5,22 @@ import { authRoutes } from '@netrota/core/api/auth';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
-import { CardList } from '../../components/Card';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { EMAIL_INPUT, PASSWORD_INPUT } from '../../components/forms/inputPresets';
-import { IconTile } from '../../components/IconTile';
 import { Column } from '../../components/Layout';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScroll } from '../../components/screen/ScreenScroll';
 import { useSignIn } from '../../hooks/queries/useAuth';
+import { useAppLinks } from '../../hooks/useAppLinks';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { assignErrorText } from '../../i18n/errorText';
 import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/RequestError';
 import { SPACING } from '../../theme/metrics';
+import { CodePrompt } from './CodePrompt';
+
+const SCREENS_BY_LINK_ACTION = { activate: 'Activation', 'reset-password': 'ResetPassword' } as const;
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation(['auth', 'common']);
@@ -29,6 +29,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const errorTexts = assignErrorText(signIn.error, { invalid_credentials: 'password' });
   const submitForm = (): void => void form.handleSubmit((body) => signIn.mutate({ body }))();
   const canRetry = hasErrorCode(signIn.error, 'timeout', 'connection_needed');
+  // This screen is the root of the signed-out stack, so it is mounted whenever a link can be opened.
+  useAppLinks(({ action, code }) => navigation.navigate(SCREENS_BY_LINK_ACTION[action], { code }));
 
   return (
     <Screen>
@@ -58,16 +60,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           isBusy={signIn.isPending}
           onPress={submitForm}
         />
-        <Column style={styles.activationPrompt}>
-          <CardList>
-            <ListRow
-              title={t('activation.promptTitle')}
-              subtitle={t('activation.promptMessage')}
-              leading={<IconTile icon={Ticket} color="amber" />}
-              onPress={() => navigation.navigate('Activation')}
-            />
-          </CardList>
-        </Column>
+        <Button
+          variant="text"
+          isCompact
+          label={t('forgotPassword.title')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+        <CodePrompt
+          title={t('activation.promptTitle')}
+          subtitle={t('activation.promptMessage')}
+          onPress={() => navigation.navigate('Activation')}
+        />
       </ScreenScroll>
     </Screen>
   );
@@ -75,5 +78,4 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
 const styles = StyleSheet.create({
   brand: { paddingTop: SPACING.xxl, paddingBottom: SPACING.xl },
-  activationPrompt: { marginTop: 'auto' },
 });

@@ -9,7 +9,7 @@ import { saveReportCards } from './saveReportCards';
 export function registerReportCardRoutes(app: FastifyInstance): void {
   registerRoute(app, reportCardRoutes.listReportCards, async ({ db }, { params }) => {
     const student = await getVisibleStudent(db, params.studentId);
-    return createSinglePage(await listReportCards(db, student.id));
+    return { ...createSinglePage(await listReportCards(db, student.id)), examTrack: student.examTrack };
   });
 
   registerRoute(

@@ -22,6 +22,7 @@ const ROW_ERROR_CODES = [
   'no_answers',
   'email_taken',
   'user_deactivated',
+  'invalid_report_card',
 ] as const;
 
 export const importQuerySchema = z.object({

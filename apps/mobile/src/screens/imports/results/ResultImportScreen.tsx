@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Exam } from '@netrota/core/api/exams';
+import { StackHeader } from '../../../components/headers/StackHeader';
+import { Notice } from '../../../components/Notice';
+import { Screen } from '../../../components/screen/Screen';
+import { QueryView } from '../../../components/states/QueryView';
+import { useExam } from '../../../hooks/queries/useExams';
+import { useResultImport, useResultTemplate } from '../../../hooks/queries/useImports';
+import type { ScreenProps } from '../../../navigation/routes';
+import { createWorkbookName } from '../createWorkbookName';
+import { ImportWizard } from '../wizard/ImportWizard';
+import { ExamChooser } from './ExamChooser';
+import { isResultChanged, ResultPreviewRow } from './ResultPreviewRow';
+
+function ResultWizard({ exam, onImported }: { exam: Exam; onImported: () => void }): ReactNode {
+  const { t } = useTranslation('imports');
+  const fileImport = useResultImport(exam.id);
+  const template = useResultTemplate();
+  const { emptyCount = 0, rows = [] } = fileImport.preview?.outcome ?? {};
+  const changedCount = rows.filter(isResultChanged).length;
+  const shareTemplate = (): void =>
+    template.mutate({
+      params: { examId: exam.id },
+      fileName: createWorkbookName(exam.title, t('file.template')),
+    });
+  return (
+    <ImportWizard
+      target={{ kind: 'results', exam }}
+      subtitle={exam.title}
+      fileImport={fileImport}
+      template={{ isBusy: template.isPending, onPress: shareTemplate }}
+      RowComponent={ResultPreviewRow}
+      note={t(exam.published ? 'results.publishedNote' : 'results.draftNote')}
+      onImported={onImported}
+    >
+      {changedCount > 0 && (
+        <Notice tone="warning" text={t('results.changedCount', { count: changedCount })} />
+      )}
+      {emptyCount > 0 && <Notice text={t('results.emptyCount', { count: emptyCount })} />}
+    </ImportWizard>
+  );
+}
+
+function ExamLoader({ examId, onImported }: { examId: string; onImported: () => void }): ReactNode {
+  const { t } = useTranslation('imports');
+  const examQuery = useExam(examId);
+  if (examQuery.data) return <ResultWizard exam={examQuery.data} onImported={onImported} />;
+  return (
+    <Screen header={<StackHeader title={t('results.title')} />}>
+      <QueryView query={examQuery} skeleton={['summary', 'rows']}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  );
+}
+
+export function ResultImportScreen({ route, navigation }: ScreenProps<'ResultImport'>): ReactNode {
+  const { examId } = route.params;
+  if (!examId)
+    return <ExamChooser onChoose={(chosenExamId) => navigation.setParams({ examId: chosenExamId })} />;
+  return <ExamLoader examId={examId} onImported={() => navigation.popTo('ExamOverview', { examId })} />;
+}

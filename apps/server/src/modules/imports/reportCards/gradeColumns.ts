@@ -1,0 +1,29 @@
+import type { ImportStudent } from '@netrota/core/api/importSchemas';
+import { IGNORED_FIELD } from '@netrota/core/domain/importFields';
+import { DEFAULT_GRADE_SUBJECTS } from '@netrota/core/domain/reportCards';
+import { foldText } from '@netrota/core/domain/text';
+import type { UserTransaction } from '../../../db/runUserTransaction';
+import { createStudentColumns } from '../columns/createStudentColumns';
+import { findIdentityField } from '../columns/identityLabels';
+import type { Workbook } from '../grid/writeWorkbook';
+import { listCandidates } from '../matching/listCandidates';
+
+// Applies to a folded label: an empty one, a row counter, a national id, a summary or a remark.
+const NON_SUBJECT_LABEL =
+  /^$|\b(sira|s ?no?|t ?c|kimlik|alani?|veli|ort|ortalama\w*|toplam|devamsizlik|aciklama|average|total)\b/;
+
+/** A school can teach any subject, so a label is a subject unless it is known to be something else. */
+export function proposeGradeField(label: string): string {
+  return findIdentityField(label) ?? (NON_SUBJECT_LABEL.test(foldText(label)) ? IGNORED_FIELD : 'grade');
+}
+
+export async function getReportCardTemplate(transaction: UserTransaction): Promise<Workbook<ImportStudent>> {
+  const subjectColumns = [...new Set(Object.values(DEFAULT_GRADE_SUBJECTS).flat())].map((label) => ({
+    label,
+  }));
+  return {
+    name: 'report-cards',
+    columns: [...createStudentColumns(transaction.user.locale), ...subjectColumns],
+    rows: await listCandidates(transaction),
+  };
+}

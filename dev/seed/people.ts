@@ -98,7 +98,8 @@ async function seedParents(db: Database, students: UserRow[], now: Date): Promis
       institutionId: student.institutionId,
       role: 'parent',
       fullName: createParentName(index, student.fullName),
-      email: `veli${student.studentNumber}@example.com`,
+      // Every second parent who has not activated has only a phone number.
+      email: index % 14 === 7 ? null : `veli${student.studentNumber}@example.com`,
       phone: index % 4 === 0 ? null : `+90500100${String(index).padStart(4, '0')}`,
       activatedAt: index % 7 === 0 ? null : now,
     });

@@ -152,7 +152,8 @@ export const people = defineTranslations({
       invalid_parent_link: 'Yalnızca kurumunuzdaki bir veli ile bir öğrenci bağlanabilir.',
       invalid_class_teacher: 'Sınıfa yalnızca kurumunuzun öğretmenleri atanabilir.',
       student_number_taken: 'Bu numara başka bir öğrencide kayıtlı. Pasif öğrencilere de bakın.',
-      last_admin: 'Kurumun son etkin yöneticisi pasife alınamaz. Önce başka bir yönetici davet edin.',
+      last_admin:
+        'Kurumun son etkin yöneticisi pasife alınamaz ve silinemez. Önce başka bir yönetici davet edin.',
       class_name_taken: 'Bu adla bir sınıf zaten var.',
       class_not_empty: 'Sınıfı silmeden önce öğrencilerini başka bir sınıfa taşıyın.',
       class_in_use: 'Bu sınıfın ders kayıtları olduğu için silinemez. Adını değiştirebilirsiniz.',
@@ -325,7 +326,7 @@ export const people = defineTranslations({
       invalid_parent_link: 'Only a parent and a student of your institution can be linked.',
       invalid_class_teacher: 'Only teachers of your institution can be assigned to a class.',
       student_number_taken: 'Another student has this number. Check deactivated students too.',
-      last_admin: 'The last active admin cannot be deactivated. Invite another admin first.',
+      last_admin: 'The last active admin cannot be deactivated or deleted. Invite another admin first.',
       class_name_taken: 'A class with this name already exists.',
       class_not_empty: 'Move the students to another class before deleting this one.',
       class_in_use: 'This class has lesson records, so it cannot be deleted. You can rename it.',

@@ -14,6 +14,9 @@ export type InviteSummary = z.output<typeof inviteSummarySchema>;
 const inviteRecipientSchema = userSummarySchema.extend({ invitedAt: z.string().nullable() });
 export type InviteRecipient = z.output<typeof inviteRecipientSchema>;
 
+const codePurposeSchema = z.enum(['invite', 'reset']);
+export type CodePurpose = z.output<typeof codePurposeSchema>;
+
 const sharedCodeSchema = z.object({
   code: z.string(),
   expiresAt: z.string(),
@@ -55,7 +58,7 @@ export const inviteRoutes = {
     summary: "Issue an invite or reset code to hand over; it replaces the user's earlier code",
     access: ['admin'],
     params: userParamsSchema,
-    body: z.object({ purpose: z.enum(['invite', 'reset']) }),
+    body: z.object({ purpose: codePurposeSchema }),
     response: sharedCodeSchema,
   }),
 };

@@ -663,9 +663,10 @@ ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_teacher_id_users_id_
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "announcements_time_index" ON "announcements" USING btree ("institution_id","created_at");--> statement-breakpoint
-CREATE INDEX "attendance_batches_status_index" ON "attendance_batches" USING btree ("institution_id","status");--> statement-breakpoint
+CREATE INDEX "attendance_batches_open_index" ON "attendance_batches" USING btree ("institution_id") WHERE "attendance_batches"."status" <> 'approved';--> statement-breakpoint
 CREATE INDEX "attendance_batches_teacher_index" ON "attendance_batches" USING btree ("teacher_id");--> statement-breakpoint
-CREATE INDEX "attendance_entries_student_index" ON "attendance_entries" USING btree ("student_id","mark");--> statement-breakpoint
+CREATE INDEX "attendance_entries_student_index" ON "attendance_entries" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "attendance_entries_absence_index" ON "attendance_entries" USING btree ("student_id") WHERE "attendance_entries"."mark" <> 'present';--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session_index" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "coach_messages_student_index" ON "coach_messages" USING btree ("student_id","created_at");--> statement-breakpoint
@@ -705,6 +706,13 @@ CREATE INDEX "report_cards_term_index" ON "report_cards" USING btree ("term_id")
 CREATE INDEX "exam_results_exam_index" ON "exam_results" USING btree ("exam_id","student_id");--> statement-breakpoint
 CREATE INDEX "exam_results_class_index" ON "exam_results" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "result_subjects_section_index" ON "result_subjects" USING btree ("exam_id","subject_id","student_id");--> statement-breakpoint
+CREATE VIEW "public"."approved_absences" WITH (security_invoker = true) AS (
+  select entries.student_id, entries.mark, entries.lesson_id, lessons.date, lessons.hour, lessons.subject_id
+  from attendance_entries as entries
+  join attendance_batches as batches on batches.lesson_id = entries.lesson_id
+  join lessons on lessons.id = entries.lesson_id
+  where entries.mark <> 'present' and batches.status = 'approved'
+);--> statement-breakpoint
 CREATE VIEW "public"."result_summaries" WITH (security_invoker = true) AS (
   select results.student_id, results.class_id, results.exam_id,
     exams.title, exams.type, exams.publisher, exams.date, exams.created_at, exams.published,

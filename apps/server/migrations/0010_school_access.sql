@@ -1,4 +1,4 @@
-GRANT SELECT ON class_enrollments TO app_user;
+GRANT SELECT ON class_enrollments, approved_absences TO app_user;
 GRANT SELECT, INSERT ON lessons, attendance_batches, attendance_entries TO app_user;
 GRANT SELECT, INSERT, DELETE ON covered_topics, lesson_topics, homework, homework_completions TO app_user;
 GRANT UPDATE (teacher_id, status, version, rejection_reason) ON attendance_batches TO app_user;

@@ -46,7 +46,10 @@ export const attendanceBatches = pgTable(
   },
   (table) => [
     primaryKey({ name: 'attendance_batches_pk', columns: [table.lessonId, table.institutionId] }),
-    index('attendance_batches_status_index').on(table.institutionId, table.status),
+    // Partial, because row-level security keeps an enum comparison from being an index condition.
+    index('attendance_batches_open_index')
+      .on(table.institutionId)
+      .where(sql`${table.status} <> 'approved'`),
     index('attendance_batches_teacher_index').on(table.teacherId),
     referenceLesson('attendance_batches_lesson_fk', table),
     check(
@@ -90,7 +93,10 @@ export const attendanceEntries = pgTable(
         and ${lessons.date} between ${classEnrollments.startDate} and ${classEnrollments.endDate})`;
     return [
       primaryKey({ columns: [table.lessonId, table.studentId] }),
-      index('attendance_entries_student_index').on(table.studentId, table.mark),
+      index('attendance_entries_student_index').on(table.studentId),
+      index('attendance_entries_absence_index')
+        .on(table.studentId)
+        .where(sql`${table.mark} <> 'present'`),
       foreignKey({
         name: 'attendance_entries_batch_fk',
         columns: [table.lessonId, table.institutionId],

@@ -47,3 +47,11 @@ defineTour('account', 'deletion requests', async (tour) => {
   await tour.findControl('button', t('account:requests.erase')).waitFor({ state: 'hidden' });
   await captureState('requests-done');
 });
+
+defineTour('account', 'no deletion requests', async (tour) => {
+  await tour.openApp('emptyAdmin');
+  await tour.pressTab(tour.t('tabs.institution'));
+  await tour.pressButton(/silme (istekleri|talepleri)|deletion requests/i);
+  await tour.findText(tour.t('account:requests.emptyTitle')).waitFor();
+  await tour.captureState('requests-empty');
+});

@@ -97,7 +97,7 @@ describe('completing', () => {
   test('refuses to erase the last active admin', async () => {
     const { admin } = await createTestInstitution(server);
     const { body: request } = await admin.post('/deletion-requests');
-    expect((await completeRequest(admin, request)).body.code).toBe('conflict');
+    expect((await completeRequest(admin, request)).body.code).toBe('last_admin');
   });
 
   test('erases an admin when another one is active', async () => {

@@ -8,6 +8,7 @@ import { startTestServer } from '../support/testServer';
 const server = await startTestServer({ publicUrl: 'https://api.example.com' });
 const institution = await createTestInstitution(server);
 const NEW_PASSWORD = 'second-password';
+const POLL_OPTIONS = { timeout: 10_000 };
 
 afterEach(async () => {
   vi.restoreAllMocks();
@@ -33,7 +34,13 @@ async function requestResetCode(user) {
   return /^\w{5}-\w{5}$/m.exec((await requestResetMail(user)).body)[0];
 }
 
-async function retryFailedJobs(previousAttemptCount: number) {
+async function listQueuedJobs() {
+  return (await server.db.execute(sql`select locked_at from graphile_worker.jobs`)).rows;
+}
+
+async function retryFailedJob(previousAttemptCount: number) {
+  // The worker records a job's outcome in the background, and a locked job cannot be rescheduled.
+  await expect.poll(listQueuedJobs, POLL_OPTIONS).toEqual([{ locked_at: null }]);
   await server.db.execute(sql`
     select graphile_worker.reschedule_jobs(
       array(select id from graphile_worker.jobs), run_at := now(), attempts := ${previousAttemptCount})`);
@@ -80,15 +87,15 @@ describe('requesting a reset', () => {
   test('retries a failed mail', async () => {
     vi.spyOn(server.outbox.mailer, 'send').mockRejectedValueOnce(new Error('injected SMTP failure'));
     await requestResetMail(await institution.createStudent());
-    await retryFailedJobs(1);
+    await retryFailedJob(1);
     expect(server.outbox.messages).toHaveLength(1);
   });
 
   test('keeps no job after the last attempt fails', async () => {
     vi.spyOn(server.outbox.mailer, 'send').mockRejectedValue(new Error('injected SMTP failure'));
     await requestResetMail(await institution.createStudent());
-    await retryFailedJobs(7);
-    expect((await server.db.execute(sql`select id from graphile_worker.jobs`)).rows).toEqual([]);
+    await retryFailedJob(7);
+    await expect.poll(listQueuedJobs, POLL_OPTIONS).toEqual([]);
   });
 });
 

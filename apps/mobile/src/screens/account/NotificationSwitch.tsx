@@ -29,7 +29,7 @@ export function NotificationSwitch(): ReactNode {
     <>
       <SwitchRow
         title={t('common:notifications')}
-        subtitle={t(isEnabled ? 'notifications.enabled' : 'notifications.disabled')}
+        subtitle={t(isEnabled && !isPermissionMissing ? 'notifications.enabled' : 'notifications.disabled')}
         leading={<IconTile icon={Bell} color="blue" />}
         value={isEnabled}
         onChange={setEnabled}

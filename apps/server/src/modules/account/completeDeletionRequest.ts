@@ -30,7 +30,7 @@ export async function completeDeletionRequest(db: Database, requestId: string): 
     await db.execute(sql`select app.complete_deletion_request(${requestId})`);
   } catch (error) {
     if (!isConstraintViolation(error, 'users_last_admin')) throw error;
-    throw new ApiError('conflict', "the institution's last active admin cannot be deleted");
+    throw new ApiError('last_admin', "the institution's last active admin cannot be deleted");
   }
   // The stored averages and ranks still count the erased results.
   for (const exam of takenExams) await refreshExamStatistics(db, exam);

@@ -31,7 +31,7 @@ export const resetMailJob = defineJob({
     } catch (error) {
       if (!isLastAttempt) throw error;
       // The queue keeps a job that fails its last attempt, and userId would outlive an erased user.
-      dependencies.logger.error('the reset mail was abandoned after its last attempt');
+      dependencies.logger.error({ err: error }, 'the reset mail was abandoned after its last attempt');
     }
   },
 });

@@ -1,5 +1,6 @@
 import { useProfileSync } from '../hooks/queries/useAuth';
 import { useReconnectPolling } from '../hooks/queries/useHealth';
+import { useSignedInLinkNotice } from '../hooks/useAppLinks';
 import { useLiveNotifications } from '../hooks/useLiveNotifications';
 import { useLocaleSync } from '../hooks/useLocaleSync';
 import { useTaskQueueReplay } from '../hooks/useTaskQueueReplay';
@@ -11,5 +12,6 @@ export function SessionEffects(): null {
   useLocaleSync();
   useLiveNotifications();
   useTaskQueueReplay();
+  useSignedInLinkNotice();
   return null;
 }

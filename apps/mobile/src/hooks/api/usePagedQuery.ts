@@ -1,5 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type keepPreviousData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { z } from 'zod';
 import type { RouteDefinition } from '@netrota/core/api/route';
 import type { Page } from '@netrota/core/api/schemas';
@@ -26,7 +31,7 @@ function flattenPages<Item>(data: InfiniteData<Page<Item>>): Item[] {
 export function usePagedQuery<Item, Route extends PagedRoute<Item>>(
   route: Route & PagedRoute<Item>,
   input: RequestInput<Route> = {},
-  options: { gcTime?: number } = {},
+  options: { gcTime?: number; placeholderData?: typeof keepPreviousData } = {},
 ): PagedQuery<Item> {
   const { api } = useServices();
   return useInfiniteQuery({

@@ -1,6 +1,9 @@
 export const WEEKDAY_COUNT = 7;
 export const MAX_LESSON_HOUR = 10;
 
+export const WEEKDAYS = Array.from({ length: WEEKDAY_COUNT }, (_, index) => index + 1);
+export const LESSON_HOURS = Array.from({ length: MAX_LESSON_HOUR }, (_, index) => index + 1);
+
 const MINUTES_PER_HOUR = 60;
 const LAST_MINUTE_OF_DAY = 24 * MINUTES_PER_HOUR - 1;
 const DEFAULT_BREAK_MINUTES = 10;

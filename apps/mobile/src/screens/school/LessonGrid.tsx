@@ -1,0 +1,106 @@
+import type { LessonSummary } from '@netrota/core/api/schoolLessons';
+import { addDaysToDate } from '@netrota/core/domain/dates';
+import { getLessonPhase, LESSON_HOURS } from '@netrota/core/domain/schedule';
+import { compareTurkishText } from '@netrota/core/domain/text';
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Row } from '../../components/Layout';
+import { useCurrentTime, useToday } from '../../hooks/useTurkeyClock';
+import type { ColorName } from '../../theme/colors';
+import { joinDetails } from '../../utils/joinDetails';
+import { GridTile, GridTileText } from '../schedule/GridTile';
+import { useLessonFormatter } from '../schedule/useLessonFormatter';
+import { WeekGrid } from '../schedule/WeekGrid';
+import { ATTENDANCE_STATES, getAttendanceState, STATE_APPEARANCES } from './attendanceAppearance';
+import { useOpenLesson } from './useOpenLesson';
+
+const CLASS_COLORS: ColorName[] = ['blue', 'teal', 'violet', 'amber', 'pink', 'cyan'];
+const STATE_ICON_SIZE = 14;
+
+function LessonTile({ lesson, color }: { lesson: LessonSummary; color?: ColorName }): ReactNode {
+  const { t } = useTranslation('school');
+  const { abbreviateSubject, formatLessonDate, formatLessonTitle } = useLessonFormatter();
+  const openLesson = useOpenLesson();
+  const isCurrent = getLessonPhase(lesson, useToday(), useCurrentTime()) === 'current';
+  const state = getAttendanceState(lesson);
+  const appearance = state && STATE_APPEARANCES[state];
+  const icon = isCurrent && !lesson.batch ? Clock : appearance?.icon;
+  return (
+    <GridTile
+      accessibilityLabel={joinDetails(
+        formatLessonDate(lesson),
+        formatLessonTitle(lesson),
+        state && t(`states.${state}`),
+      )}
+      color={isCurrent ? 'primary' : color}
+      onPress={() => openLesson(lesson)}
+    >
+      <GridTileText
+        title={lesson.className}
+        subtitle={abbreviateSubject(lesson.subjectId)}
+        color={isCurrent ? 'onPrimary' : 'onSurface'}
+      />
+      <View style={styles.stateIcon}>
+        {icon && (
+          <Icon icon={icon} color={isCurrent ? 'onPrimaryAccent' : appearance?.tone} size={STATE_ICON_SIZE} />
+        )}
+      </View>
+    </GridTile>
+  );
+}
+
+export function StateLegend(): ReactNode {
+  const { t } = useTranslation('school');
+  return (
+    <Row gap="md" justify="center" isWrapping>
+      {ATTENDANCE_STATES.map((state) => (
+        <Row key={state} gap="xs">
+          <Icon
+            icon={STATE_APPEARANCES[state].icon}
+            color={STATE_APPEARANCES[state].tone}
+            size={STATE_ICON_SIZE}
+          />
+          <AppText variant="tiny" color="onSurfaceMuted">
+            {t(`states.${state}`)}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+/** A teacher's week, from the first hour that has a lesson to the last. */
+export function LessonGrid({
+  weekStart,
+  lessons,
+}: {
+  weekStart: string;
+  lessons: LessonSummary[];
+}): ReactNode {
+  const usedHours = lessons.map((lesson) => lesson.hour);
+  const hours = LESSON_HOURS.filter(
+    (hour) => hour >= Math.min(...usedHours) && hour <= Math.max(...usedHours),
+  );
+  const classNames = [...new Set(lessons.map((lesson) => lesson.className))].sort(compareTurkishText);
+
+  function renderCell(weekday: number, hour: number): ReactNode {
+    const date = addDaysToDate(weekStart, weekday - 1);
+    return lessons
+      .filter((lesson) => lesson.date === date && lesson.hour === hour)
+      .map((lesson) => (
+        <LessonTile
+          key={lesson.slotId}
+          lesson={lesson}
+          color={CLASS_COLORS[classNames.indexOf(lesson.className) % CLASS_COLORS.length]}
+        />
+      ));
+  }
+
+  return <WeekGrid hours={hours} items={lessons} weekStart={weekStart} renderCell={renderCell} />;
+}
+
+const styles = StyleSheet.create({ stateIcon: { height: STATE_ICON_SIZE } });

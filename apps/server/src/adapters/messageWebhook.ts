@@ -31,7 +31,8 @@ async function postMessage({ url, secret }: WebhookConfig, message: Record<strin
     signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
   });
   await response.body?.cancel();
-  if (!response.ok) throw new Error(`the message webhook answered with status ${response.status}`);
+  const { ok, status } = response;
+  if (!ok) throw Object.assign(new Error(`the message webhook answered with status ${status}`), { status });
 }
 
 /** Senders that post each message, signed, to the operator's webhook. docs/notifications.md has the contract. */

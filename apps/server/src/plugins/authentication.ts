@@ -19,10 +19,10 @@ const ACCESS_TOKEN_LIFETIME = '15m';
 const HEADER_PATTERN = /^Bearer (\S+)$/i;
 const SUBPROTOCOL_PATTERN = new RegExp(`^${SOCKET_PROTOCOL}, *(\\S+)$`);
 
-function extractToken({ ws, headers }: FastifyRequest): string | undefined {
-  const match = ws
-    ? headers['sec-websocket-protocol']?.match(SUBPROTOCOL_PATTERN)
-    : headers.authorization?.match(HEADER_PATTERN);
+function extractToken({ headers }: FastifyRequest): string | undefined {
+  const match =
+    headers.authorization?.match(HEADER_PATTERN) ??
+    headers['sec-websocket-protocol']?.match(SUBPROTOCOL_PATTERN);
   return match?.[1];
 }
 

@@ -27,8 +27,7 @@ async function requestReply(
     // PostgreSQL cannot store the NUL character.
     return reply.replaceAll('\0', '').trim().slice(0, MAX_REPLY_LENGTH) || null;
   } catch (error) {
-    // Only the type is logged: a model's error message can quote the question.
-    logger.warn({ errorType: error?.constructor.name }, 'the language model gave no reply');
+    logger.warn({ err: error }, 'the language model gave no reply');
     return null;
   } finally {
     controller.abort();

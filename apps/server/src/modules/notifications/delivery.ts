@@ -69,20 +69,21 @@ async function sendMessage(
   sender: PushSender | WhatsAppSender | null,
   address: string,
   { title, body }: DeliverableNotification,
+  logger: Dependencies['logger'],
 ): Promise<DeliveryOutcome> {
   if (!sender) return { status: 'not_configured', failureReason: null };
   try {
     await withTimeout(() => sender.send(address, title, body), SEND_TIMEOUT_MS);
     return { status: 'sent', failureReason: null };
   } catch (error) {
-    // Only the reason is kept: a sender's message can hold the phone number.
+    logger.warn({ err: error }, 'a message sender failed');
     return { status: 'failed', failureReason: isTimeout(error) ? 'timeout' : 'sender_error' };
   }
 }
 
 /** Sends on each channel that is permitted now and has not succeeded yet. It throws to request a retry. */
 export async function deliverNotification(
-  { pools, clock, pushSender, whatsAppSender }: Dependencies,
+  { pools, clock, logger, pushSender, whatsAppSender }: Dependencies,
   { notificationId }: { notificationId: string },
   { isLastAttempt }: JobAttempt,
 ): Promise<void> {
@@ -97,7 +98,7 @@ export async function deliverNotification(
   const failedChannels: DeliveryChannel[] = [];
   for (const { channel, sender, address } of destinations) {
     if (!address || notification.sentChannels.includes(channel)) continue;
-    const outcome = await sendMessage(sender, address, notification);
+    const outcome = await sendMessage(sender, address, notification, logger);
     const fields = { ...outcome, attemptedAt: clock.getCurrentTime() };
     await pools.ownerDb
       .insert(notificationDeliveries)

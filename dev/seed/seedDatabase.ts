@@ -8,6 +8,7 @@ import { seedAccount } from './account';
 import { seedAnswerKeys } from './answerKeys';
 import { seedCoach } from './coach';
 import { seedExams } from './exams';
+import { seedOwnTopics } from './institution';
 import { seedNotifications } from './notifications';
 import { createLogin, seedPeople } from './people';
 import { seedProgram } from './program';
@@ -53,6 +54,7 @@ export async function seedDatabaseOnce({ pools, clock }: Dependencies): Promise<
       today: getTurkeyDate(now),
       generateRandom: randomLcg(RANDOM_SEED),
     };
+    await seedOwnTopics(db, institutionId);
     await seedExams(context);
     await seedSchedule(context);
     await seedSchool(context);

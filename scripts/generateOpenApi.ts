@@ -34,9 +34,9 @@ function convertSchema(schema: z.ZodType, io: 'input' | 'output'): object {
 }
 
 function describeBody(route: RouteDefinition): FastifySchema {
-  if (route.method === 'GET') return {};
   const body = convertSchema(route.body, 'input');
-  if (!route.isUpload) return { body };
+  const isEmpty = route.body instanceof z.ZodObject && Object.keys(route.body.shape).length === 0;
+  if (!route.isUpload) return isEmpty ? {} : { body };
   return {
     consumes: ['multipart/form-data'],
     body: { type: 'object', required: ['file'], properties: { file: FILE_SCHEMA, options: body } },

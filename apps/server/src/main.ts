@@ -6,7 +6,8 @@ import { readServerConfig, type ServerConfig } from './config/serverConfig';
 import { assertDatabaseMigrated } from './db/migrateDatabase';
 import { startWorker } from './jobs/worker';
 
-const SHUTDOWN_TIMEOUT_MS = 25_000;
+/** Exceeds the 30 seconds for which ws waits for an unreachable phone to confirm a close. */
+const SHUTDOWN_TIMEOUT_MS = 35_000;
 
 function createAppOptions(config: ServerConfig): AppOptions {
   const { TLS_CERTIFICATE_FILE: cert, TLS_KEY_FILE: key } = config;
@@ -29,6 +30,8 @@ runCommand(async () => {
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {
     if (err) logger.error({ err }, 'uncaught error');
     logger.info({ signal }, 'server stopping');
+    // close() ends only the idle connections: a busy one would be kept alive after its response.
+    app.server.keepAliveTimeout = 1;
     await Promise.all([app.close(), worker.stop()]);
     await pools.close();
   });

@@ -12,6 +12,11 @@ test.each(['/health', '/exams', '/unknown'])('sends the security headers for %s'
   });
 });
 
+test("keeps a route's own content security policy", async () => {
+  const { headers } = await server.anonymous.get('/open/activate');
+  expect(headers['content-security-policy']).toMatch(/^default-src 'none'/);
+});
+
 test('generates the request id instead of taking it from the client', async () => {
   const response = await server.app.inject({ url: '/health', headers: { 'x-request-id': 'chosen' } });
   expect(response.headers['x-request-id']).toMatch(/^[0-9a-f-]{36}$/);

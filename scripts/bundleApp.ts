@@ -26,6 +26,8 @@ function bundleScript(platform: Platform): void {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // Metro's cache key does not cover babel.config.js.
+    '--reset-cache',
     '--max-workers=2',
     `--bundle-output=${script}`,
     `--sourcemap-output=${sourceMap}`,

@@ -51,7 +51,7 @@ defineTour('account', 'deletion requests', async (tour) => {
 defineTour('account', 'no deletion requests', async (tour) => {
   await tour.openApp('emptyAdmin');
   await tour.pressTab(tour.t('tabs.institution'));
-  await tour.pressButton(/silme (istekleri|talepleri)|deletion requests/i);
+  await tour.pressButton(tour.t('account:requests.title'));
   await tour.findText(tour.t('account:requests.emptyTitle')).waitFor();
   await tour.captureState('requests-empty');
 });

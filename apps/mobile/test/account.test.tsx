@@ -88,6 +88,12 @@ describe('links and password reset', () => {
     expect(await screen.findByRole('button', { name: 'Forgot password' })).toBeOnTheScreen();
   });
 
+  test('tells a signed-in user to sign out before opening a link', async () => {
+    await renderApp(createServer());
+    await receiveLink('netrota://activate?code=DDDDD-55555');
+    expect(await screen.findByText('Sign out first, then open this link again.')).toBeOnTheScreen();
+  });
+
   test("fills in an invite link's code while the activation form is open", async () => {
     await renderApp(createServer(), { isSignedIn: false });
     await pressButton(/First time here/);

@@ -77,6 +77,13 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+test('clears the missing-score error when a score is entered', async () => {
+  await openNewCardForm();
+  await pressButton('Save');
+  await fillField('Score: Matematik', '84');
+  expect(screen.queryByText('Enter the score of at least one subject.')).toBeNull();
+});
+
 test('offers no form when every term has a card', async () => {
   await openReportCards(ADMIN);
   await pressButton('Add report card');

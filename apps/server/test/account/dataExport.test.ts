@@ -1,4 +1,4 @@
-import { ne, sql } from 'drizzle-orm';
+import { ne } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { users } from '../../src/db/schema/people';
 import { createCompleteSubjects, createExam, saveResult } from '../support/examFactories';
@@ -36,6 +36,12 @@ test('names the exam that a result refers to', async () => {
   const id = await createExamWithResult({ title: 'Ocak Denemesi' });
   const { references } = await downloadExport(student);
   expect(references.exams).toContainEqual({ id, title: 'Ocak Denemesi', type: 'LGS', date: '2027-01-03' });
+});
+
+test('gives the date of the lesson that an attendance mark refers to', async () => {
+  const { personalData, references } = await downloadExport(student);
+  const [{ lessonId }] = personalData.attendanceEntries;
+  expect(references.lessons.find(({ id }) => id === lessonId)).toHaveProperty('date');
 });
 
 test('omits the result of an unpublished exam', async () => {

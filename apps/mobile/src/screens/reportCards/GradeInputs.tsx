@@ -22,6 +22,8 @@ function GradeCell({ form, name, ...boxProps }: GradeCellProps): ReactNode {
     <Controller
       control={form.control}
       name={name}
+      // An edit can also resolve the error of the list as a whole.
+      rules={{ deps: 'grades' }}
       render={({ field: { ref, value, onChange }, fieldState }) => (
         <TextBox
           ref={ref}

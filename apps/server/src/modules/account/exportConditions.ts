@@ -28,9 +28,7 @@ function matchesAnyRow(
  */
 export function isPersonalRow(scope: ExportScope, tableName: string): SQL | undefined {
   if (tableName === 'users') return sql`id = ${scope.userId}`;
-  const cascadingKeys = scope.foreignKeys.filter(
-    (key) => key.isCascading && key.tableName === tableName && key.parentTableName !== tableName,
-  );
+  const cascadingKeys = scope.foreignKeys.filter((key) => key.isCascading && key.tableName === tableName);
 
   const userColumnNames = cascadingKeys
     .filter((key) => key.parentTableName === 'users')
@@ -49,12 +47,16 @@ export function isPersonalRow(scope: ExportScope, tableName: string): SQL | unde
   return or(...parentConditions);
 }
 
-/** One of the user's personal rows refers to the row. Returns `undefined` if none can. */
+/**
+ * One of the user's personal rows refers to the row, or to a cascading child of it, as an attendance
+ * mark refers to a lesson's batch. Returns `undefined` if none can.
+ */
 export function isReferencedRow(scope: ExportScope, referencedTableName: string): SQL | undefined {
   const childConditions = scope.foreignKeys
     .filter((key) => key.parentTableName === referencedTableName)
-    .map(({ tableName, columnNames, parentColumnNames }) => {
-      const condition = isPersonalRow(scope, tableName);
+    .map(({ tableName, columnNames, parentColumnNames, isCascading }) => {
+      const condition =
+        isPersonalRow(scope, tableName) ?? (isCascading ? isReferencedRow(scope, tableName) : undefined);
       return condition && matchesAnyRow(parentColumnNames, { tableName, columnNames, condition });
     });
   return or(...childConditions);

@@ -24,7 +24,7 @@ export async function listReadableTables(db: Database): Promise<ReadableTable[]>
   return rows;
 }
 
-/** The foreign keys whose columns the current database role may select in both tables. */
+/** The foreign keys between two different tables whose columns the current database role may select. */
 export async function listReadableForeignKeys(db: Database): Promise<ForeignKey[]> {
   const { rows } = await db.execute<ForeignKey>(sql`
     select conrelid::regclass as "tableName", confrelid::regclass as "parentTableName",
@@ -35,7 +35,7 @@ export async function listReadableForeignKeys(db: Database): Promise<ForeignKey[
     cross join unnest(conkey, confkey) as pair (child_attnum, parent_attnum)
     join pg_attribute as child on child.attrelid = conrelid and child.attnum = child_attnum
     join pg_attribute as parent on parent.attrelid = confrelid and parent.attnum = parent_attnum
-    where contype = 'f' and connamespace = 'public'::regnamespace
+    where contype = 'f' and connamespace = 'public'::regnamespace and conrelid <> confrelid
     group by pg_constraint.oid
     having bool_and(has_column_privilege(conrelid, child_attnum, 'select')
       and has_column_privilege(confrelid, parent_attnum, 'select'))`);

@@ -27,7 +27,7 @@ function createWeekTaskRows(student: UserRow, items: StudyItem[], weekStart: str
     studentId: student.id,
     weekStart,
     sortIndex,
-    note: task.kind === 'questions' ? (NOTES[sortIndex % 7] ?? null) : null,
+    note: task.kind === 'questions' ? (NOTES[sortIndex % 13] ?? null) : null,
   }));
 }
 

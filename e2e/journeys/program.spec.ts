@@ -10,7 +10,7 @@ test('acceptance check 10: a tick made with the API cut off survives a reload an
   await phone.openApp('student');
   await expect(checkbox).not.toBeChecked();
   // Writes of the query cache are throttled.
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('targetQuestions'));
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('targetQuestions'));
 
   await page.route('**/api/**', (route) => route.abort());
   await checkbox.click();

@@ -10,6 +10,10 @@ defineTour('program', 'student', async (tour) => {
   await pressButton(t('back'));
   await tour.pressTab(t('tabs.program'));
   await captureScreen('week');
+  await tour.backend.pools.ownerDb.execute(sql`delete from task_progress where solved is null`);
+  await pressButton(t('previousWeek'));
+  await captureState('week-missed');
+  await pressButton(t('nextWeek'));
   await pressButton(t('program:kinds.questions'));
   await captureState('solved-sheet');
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,6 +14,7 @@ import { useFormatter, useLocale } from '../hooks/useFormatter';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { CardList } from './Card';
+import { Icon } from './Icon';
 import { SubjectTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { PressableScale } from './PressableScale';
@@ -52,9 +54,12 @@ function PriorityRow({ studentId, priority }: { studentId: string; priority: Pri
           </Column>
         </Row>
         <AnswerBar counts={priority} />
-        <AppText variant="caption">
-          {t('priorities.evidence', { questionCount: countQuestions(priority), wrong, blank })}
-        </AppText>
+        <Row gap="sm">
+          <AppText variant="caption" isFlexible>
+            {t('priorities.evidence', { questionCount: countQuestions(priority), wrong, blank })}
+          </AppText>
+          <Icon icon={ChevronRight} color="onSurfaceMuted" size={16} />
+        </Row>
       </Column>
     </PressableScale>
   );

@@ -12,7 +12,6 @@ import { Notice } from '../../../components/Notice';
 import { usePriorities } from '../../../hooks/queries/usePriorities';
 import { useLocale } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useTurkeyClock';
-import { joinDetails } from '../../../utils/joinDetails';
 import { DaysField } from './DaysField';
 import { replaceUnfinishedTasks } from './draftTasks';
 import { SheetQueryStatus } from './SheetQueryStatus';
@@ -42,7 +41,9 @@ export function SuggestionForm({ program, tasks, onChange }: DraftProps): ReactN
     <>
       <Card variant="highlight" gap="xs">
         <AppText variant="caption">{t('suggestion.message')}</AppText>
-        <AppText variant="label">{joinDetails(...itemNames)}</AppText>
+        {itemNames.map((name, index) => (
+          <AppText key={index} variant="label">{`${index + 1}. ${name}`}</AppText>
+        ))}
       </Card>
       <Stepper
         {...DAILY_QUESTION_RANGE}

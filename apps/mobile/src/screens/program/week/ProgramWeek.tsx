@@ -41,7 +41,8 @@ function WeekTasks({ program }: { program: StudyProgram }): ReactNode {
   const { formatDate } = useFormatter();
   const today = useToday();
   const [pressedDay, setPressedDay] = useState<string | null>(null);
-  const selectedDay = pressedDay ?? (getWeekStart(today) === program.weekStart ? today : program.weekStart);
+  const isCurrentWeek = getWeekStart(today) === program.weekStart;
+  const selectedDay = pressedDay ?? (isCurrentWeek ? today : program.weekStart);
   const dayName = selectedDay === today ? t('common:today') : formatDate(selectedDay, 'weekday');
   const listDayTasks = (day: string): ProgramTask[] => program.tasks.filter((task) => task.day === day);
   return (
@@ -59,7 +60,7 @@ function WeekTasks({ program }: { program: StudyProgram }): ReactNode {
           />
         )}
       />
-      <WeekSummaryCard program={program} />
+      <WeekSummaryCard program={program} isCurrentWeek={isCurrentWeek} />
       <DayTasks
         title={`${dayName}, ${formatDate(selectedDay, 'medium')}`}
         tasks={listDayTasks(selectedDay)}

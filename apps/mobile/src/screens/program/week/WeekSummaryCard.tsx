@@ -1,19 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StudyProgram } from '@netrota/core/api/program';
-import { getWeekStart } from '@netrota/core/domain/dates';
 import { calculatePercent } from '@netrota/core/domain/successRate';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { useTaskTotals } from '../../../hooks/useTaskQueue';
-import { useToday } from '../../../hooks/useTurkeyClock';
 import { CompletionRing } from './CompletionRing';
 
-export function WeekSummaryCard({ program }: { program: StudyProgram }): ReactNode {
+export function WeekSummaryCard({
+  program,
+  isCurrentWeek,
+}: {
+  program: StudyProgram;
+  isCurrentWeek?: boolean;
+}): ReactNode {
   const { t } = useTranslation('program');
   const totals = useTaskTotals(program.tasks);
-  const isCurrentWeek = program.weekStart === getWeekStart(useToday());
   return (
     <Card>
       <Row gap="lg">

@@ -60,7 +60,18 @@ function RowsSkeleton(): ReactNode {
   );
 }
 
+function BubblesSkeleton(): ReactNode {
+  const styles = useStyles();
+  return [0, 1].map((index) => (
+    <Column key={index} gap="md">
+      <View style={[styles.shape, styles.question]} />
+      <View style={[styles.shape, styles.reply]} />
+    </Column>
+  ));
+}
+
 const BLOCK_COMPONENTS = {
+  bubbles: BubblesSkeleton,
   summary: SummarySkeleton,
   chart: ChartSkeleton,
   tiles: TilesSkeleton,
@@ -100,6 +111,8 @@ const useStyles = createStyleHook((colors) => ({
   line: { width: '35%', height: 12 },
   figure: { width: '45%', height: 40 },
   chart: { height: 180 },
+  question: { alignSelf: 'flex-end', width: '55%', height: 44 },
+  reply: { width: '80%', height: 110 },
   tile: { flex: 1, height: 96 },
   icon: { width: ICON_TILE_SIZE, height: ICON_TILE_SIZE },
 }));

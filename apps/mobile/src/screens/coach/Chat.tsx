@@ -38,7 +38,7 @@ export function Chat({ messagesQuery, weakTopics, questionCount }: ChatProps): R
       keyboardVerticalOffset={KEYBOARD_TOOLBAR_HEIGHT - bottomInset}
       style={styles.container}
     >
-      <QueryView query={messagesQuery} skeleton={['rows']}>
+      <QueryView query={messagesQuery} skeleton={['bubbles']}>
         {(messages) =>
           messages.length > 0 || pendingQuestion ? (
             <Thread

@@ -40,7 +40,7 @@ export function CoachScreen(): ReactNode {
   const counter = status?.isConfigured && <QuestionCounter questionCount={questionCount} />;
   return (
     <Screen header={<TabHeader title={t('tabs.coach')} action={counter} />}>
-      <QueryView query={statusQuery} skeleton={['rows']}>
+      <QueryView query={statusQuery} skeleton={['bubbles']}>
         {({ isConfigured, weakTopics }) =>
           isConfigured ? (
             <Chat messagesQuery={messagesQuery} weakTopics={weakTopics} questionCount={questionCount} />

@@ -37,7 +37,7 @@ export function StudentHomeScreen(): ReactNode {
               <HomeworkTile summary={home.school} />
               <PendingQuizzesTile summary={home.quizzes} />
             </Row>
-            <TodayTasks studentId={user.id} summary={home.program} />
+            <TodayTasks summary={home.program} />
             <TopPriorityCard studentId={user.id} summary={home.program} />
           </ScreenScroll>
         )}

@@ -4,7 +4,7 @@ import type { ProgramSummary } from '@netrota/core/api/program';
 import { useToday } from '../../hooks/useTurkeyClock';
 import { DayTasks } from './tasks/DayTasks';
 
-export function TodayTasks({ summary }: { studentId?: string; summary: ProgramSummary }): ReactNode {
+export function TodayTasks({ summary }: { summary: ProgramSummary }): ReactNode {
   const { t } = useTranslation('program');
   const today = useToday();
   return (

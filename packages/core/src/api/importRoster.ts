@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { EXAM_TRACKS } from '../domain/curriculum';
-import { GRADUATE_GRADE_LEVEL } from '../domain/users';
+import { classFieldsSchema } from './classes';
 import {
   importOutcomeSchema,
   importQuerySchema,
@@ -10,15 +9,10 @@ import {
   XLSX_MIME_TYPE,
 } from './importSchemas';
 import { defineRoute } from './route';
-import { nameSchema } from './schemas';
 
 const MAX_CLASS_CHOICE_COUNT = 1000;
 
-const classChoiceSchema = z.object({
-  name: nameSchema,
-  gradeLevel: z.int().min(1).max(GRADUATE_GRADE_LEVEL),
-  examTrack: z.enum(EXAM_TRACKS),
-});
+const classChoiceSchema = classFieldsSchema.omit({ teacherIds: true });
 export type ClassChoice = z.output<typeof classChoiceSchema>;
 
 const rosterOptionsSchema = tableOptionsSchema.extend({

@@ -38,7 +38,7 @@ export function TermChooser({ onChoose }: { onChoose: (term: Term) => void }): R
       <QueryView query={institutionQuery} skeleton={['rows']}>
         {({ terms }) => (
           <ScreenList
-            items={terms}
+            items={[...terms].reverse()}
             getKey={(term) => term.id}
             renderItem={renderTerm}
             empty={

@@ -13,15 +13,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/sheets/Sheet';
 import { joinDetails } from '../../../utils/joinDetails';
+import { useGradeFormatter } from '../../people/classes/useGradeFormatter';
 import { useItemSheet } from '../wizard/useItemSheet';
 
 const GRADE_LEVELS = Array.from({ length: GRADUATE_GRADE_LEVEL }, (_, index) => index + 1);
-
-function useGradeFormatter(): (gradeLevel: number) => string {
-  const { t } = useTranslation('imports');
-  return (gradeLevel) =>
-    gradeLevel === GRADUATE_GRADE_LEVEL ? t('roster.graduates') : t('roster.grade', { gradeLevel });
-}
 
 function ClassChoiceForm({
   proposal,

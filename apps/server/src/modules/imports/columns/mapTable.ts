@@ -16,13 +16,13 @@ interface Header {
   target: ImportTarget;
   labels: string[];
   /** Returns `null` for a label about which the admin must decide. */
-  proposeField: (label: string) => string | null;
+  proposeField: (label: string, columnIndex: number) => string | null;
 }
 
 function proposeMapping({ labels, proposeField }: Header): ColumnMapping {
   const foldedLabels = labels.map(foldLabel);
   const fields = labels.map((label, index) => {
-    const field = proposeField(label);
+    const field = proposeField(label, index);
     // A column that occurs twice would otherwise be counted twice.
     const isRepeated = foldedLabels.indexOf(foldLabel(label)) < index;
     return isRepeated && field !== IGNORED_FIELD ? null : field;

@@ -27,7 +27,7 @@ export interface GridRequest {
 function normalizeCell(text: string): string {
   if (text.includes('\0')) throw new ApiError('unreadable_file', 'file contains a NUL character');
   return text
-    .normalize()
+    .normalize('NFKC')
     .replace(/\p{Format}/gu, '')
     .replace(/\s+/g, ' ')
     .trim()

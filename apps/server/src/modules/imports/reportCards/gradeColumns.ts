@@ -5,6 +5,7 @@ import { foldText } from '@netrota/core/domain/text';
 import type { UserTransaction } from '../../../db/runUserTransaction';
 import { createStudentColumns } from '../columns/createStudentColumns';
 import { findIdentityField } from '../columns/identityLabels';
+import type { Grid } from '../grid/grid';
 import type { Workbook } from '../grid/writeWorkbook';
 import { listCandidates } from '../matching/listCandidates';
 
@@ -12,9 +13,15 @@ import { listCandidates } from '../matching/listCandidates';
 const NON_SUBJECT_LABEL =
   /^$|\b(sira|s ?no?|t ?c|kimlik|alani?|veli|ort|ortalama\w*|toplam|devamsizlik|aciklama|average|total)\b/;
 
-/** A school can teach any subject, so a label is a subject unless it is known to be something else. */
-export function proposeGradeField(label: string): string {
-  return findIdentityField(label) ?? (NON_SUBJECT_LABEL.test(foldText(label)) ? IGNORED_FIELD : 'grade');
+function isTextColumn({ rows, headerIndex }: Grid, columnIndex: number): boolean {
+  const values = rows.slice(headerIndex + 1).flatMap(({ cells }) => cells[columnIndex] || []);
+  return values.length > 0 && !values.some((value) => /^\d/.test(value));
+}
+
+/** A school can teach any subject, so a column is a subject unless its label or its values say otherwise. */
+export function proposeGradeField(grid: Grid, label: string, columnIndex: number): string {
+  const isSubject = !NON_SUBJECT_LABEL.test(foldText(label)) && !isTextColumn(grid, columnIndex);
+  return findIdentityField(label) ?? (isSubject ? 'grade' : IGNORED_FIELD);
 }
 
 export async function getReportCardTemplate(transaction: UserTransaction): Promise<Workbook<ImportStudent>> {

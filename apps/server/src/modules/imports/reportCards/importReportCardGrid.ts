@@ -24,7 +24,11 @@ export async function importReportCardGrid(
   const { table, summary } = await mapTable(
     transaction,
     grid,
-    { target: { kind: 'reportCards' }, labels: getHeaderCells(grid), proposeField: proposeGradeField },
+    {
+      target: { kind: 'reportCards' },
+      labels: getHeaderCells(grid),
+      proposeField: (label, columnIndex) => proposeGradeField(grid, label, columnIndex),
+    },
     options,
   );
   const source = await readGradeRows(table);

@@ -20,8 +20,11 @@ export function flattenHeader(grid: Grid): string[] {
   const firstMeasureIndex = labels.findIndex(findMeasure);
   if (firstMeasureIndex === -1 || labels.some(findTopicRowField)) return labels;
 
-  const groups = grid.rows[grid.headerIndex - 2]?.cells ?? [];
-  const headings = grid.rows[grid.headerIndex - 1]?.cells ?? [];
+  const upperRows = grid.rows
+    .slice(0, grid.headerIndex)
+    .filter(({ cells }) => cells.length > firstMeasureIndex);
+  const groups = upperRows.at(-2)?.cells ?? [];
+  const headings = upperRows.at(-1)?.cells ?? [];
   let group = '';
   let heading = '';
   return Array.from({ length: Math.max(labels.length, headings.length) }, (_, index) => {

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  brandFont: { fontFamily: FONTS.medium },
+  brandFont: { fontFamily: FONTS.medium, lineHeight: 22 },
   multiline: {
     minHeight: 104,
     paddingVertical: SPACING.md,

@@ -1,7 +1,7 @@
 import { min } from 'date-fns/min';
 import { and, desc, eq, gte, ne } from 'drizzle-orm';
 import { EXAM_TYPES } from '@netrota/core/domain/curriculum';
-import { addDaysToDate, createTurkeyInstant, getWeekStart } from '@netrota/core/domain/dates';
+import { createTurkeyInstant, getWeekStart } from '@netrota/core/domain/dates';
 import type { UserTransaction } from '../../apps/server/src/db/runUserTransaction';
 import { attendanceBatches, attendanceEntries } from '../../apps/server/src/db/schema/attendance';
 import { exams } from '../../apps/server/src/db/schema/exams';

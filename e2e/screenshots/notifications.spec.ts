@@ -1,16 +1,20 @@
+import type { Page } from '@playwright/test';
 import { sql } from 'drizzle-orm';
 import { defineTour } from '../support/defineTour';
+
+/** The closed drawer has a button of the same name, but without a label attribute. */
+function pressBell(page: Page, label: string) {
+  return page.getByLabel(new RegExp(`^${label}`)).click();
+}
 
 defineTour(
   'notifications',
   'parent',
-  async ({ t, openApp, pressButton, findText, captureQueryScreen, captureScreen, captureState }) => {
+  async ({ t, page, openApp, pressButton, findText, captureQueryScreen, captureScreen, captureState }) => {
     await openApp('parent');
-    await findText(t('notifications:recent')).evaluate((heading) =>
-      heading.scrollIntoView({ block: 'center' }),
-    );
+    await findText(t('notifications:recent')).waitFor();
     await captureScreen('recent');
-    await captureQueryScreen('list', () => pressButton(t('notifications')));
+    await captureQueryScreen('list', () => pressBell(page, t('notifications')));
     await pressButton('Veli toplantısı');
     await captureScreen('detail');
     await pressButton(t('back'));
@@ -19,19 +23,13 @@ defineTour(
   },
 );
 
-defineTour(
-  'notifications',
-  'empty list',
-  async ({ t, page, backend, openApp, pressButton, findText, captureState }) => {
-    await backend.pools.ownerDb.execute(sql`delete from notifications`);
-    // Headless Chromium denies the permission without asking.
-    await page.addInitScript(() => Object.defineProperty(Notification, 'permission', { value: 'default' }));
-    await openApp('student');
-    await pressButton(t('notifications'));
-    await findText(t('notifications:empty.title')).waitFor();
-    await captureState('empty');
-  },
-);
+defineTour('notifications', 'empty list', async ({ t, page, backend, openApp, findText, captureState }) => {
+  await backend.pools.ownerDb.execute(sql`delete from notifications`);
+  await openApp('student');
+  await pressBell(page, t('notifications'));
+  await findText(t('notifications:empty.title')).waitFor();
+  await captureState('empty');
+});
 
 defineTour(
   'notifications',

@@ -71,6 +71,14 @@ describe('a tap on a notification', () => {
   });
 });
 
+test('marking all as read removes the unread marks', async () => {
+  const { server, setNotifications } = await openList([NOTIFICATION]);
+  server.setResponse(notificationRoutes.markAllRead);
+  setNotifications([{ ...NOTIFICATION, read: true }]);
+  await pressButton('Mark all as read');
+  expect(await screen.findByLabelText(/^Exam result published/)).toBeOnTheScreen();
+});
+
 describe('live notifications', () => {
   test.each([
     { isPushAllowed: true, permission: 'granted', shownCount: 1 },

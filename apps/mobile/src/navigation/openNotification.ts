@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { Notification } from '@netrota/core/api/notifications';
-import { selectChild } from '../store/sessionStore';
+import { selectChild, useSessionStore } from '../store/sessionStore';
 import { navigationRef, type TabParamList } from './routes';
 
 function openTab(params: NavigatorScreenParams<TabParamList>): void {
@@ -10,11 +10,13 @@ function openTab(params: NavigatorScreenParams<TabParamList>): void {
 /** Opens a notification's target for the student that it is about. Without a target, it opens the full text. */
 export function openNotification(notification: Notification): void {
   const { target, studentId, recipientId } = notification;
-  if (studentId) selectChild(studentId);
+  const child = useSessionStore.getState().user?.children.find(({ id }) => id === studentId);
+  if (child) selectChild(child.id);
   switch (target?.type) {
     case 'examResult':
       return navigationRef.navigate('ExamDetail', {
         studentId: studentId ?? recipientId,
+        studentName: child?.fullName,
         examId: target.examId,
       });
     case 'absences':

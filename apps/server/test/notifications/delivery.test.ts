@@ -1,11 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
+import { pino } from 'pino';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { institutions } from '../../src/db/schema/institutions';
 import { deliverNotification } from '../../src/modules/notifications/delivery';
 import { createFamily, listNotifications, sendAnnouncement } from '../support/notificationFactories';
 import { startTestServer } from '../support/testServer';
 
-const server = await startTestServer();
+const server = await startTestServer({ logger: pino({ level: 'silent' }) });
 const PHONE = '+905321234567';
 const ALL_ALLOWED = { messagingAllowed: true, whatsappAllowed: true };
 

@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { getDatabaseUrl } from '../../../../dev/database';
 import { buildApp } from '../../src/app';
 import { users } from '../../src/db/schema/people';
+import { createLiveEvents } from '../../src/sockets/liveEvents';
 import { createFamily, sendAnnouncement } from '../support/notificationFactories';
 import type { TestUser } from '../support/peopleFactories';
 import { startTestServer } from '../support/testServer';
@@ -108,4 +110,16 @@ describe('after the listening database connection drops', () => {
     await sendAnnouncement(admin);
     expect(await receiveMessage()).toMatchObject({ type: 'notification' });
   });
+});
+
+test('the listener connects again after a refused connection', async () => {
+  const options = { connectionString: getDatabaseUrl(`${server.databaseName}_absent`) };
+  const liveEvents = createLiveEvents(
+    { ...server.dependencies, pools: { ownerPool: { options } } },
+    () => {},
+  );
+  onTestFinished(liveEvents.stopListening);
+  await expect(liveEvents.startListening()).rejects.toMatchObject({ code: '3D000' });
+  options.connectionString = getDatabaseUrl(server.databaseName);
+  await expect(liveEvents.startListening()).resolves.toBeUndefined();
 });

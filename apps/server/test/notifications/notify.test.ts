@@ -9,6 +9,7 @@ import {
   type StudentRecipient,
 } from '../../src/modules/notifications/notify';
 import type { AccessTokenClaims } from '../../src/plugins/authentication';
+import { createFamily } from '../support/notificationFactories';
 import { createTestInstitution, type TestUser } from '../support/peopleFactories';
 import { startTestServer } from '../support/testServer';
 
@@ -41,20 +42,17 @@ async function listTitles(recipient: { id: string }) {
   return rows.map((row) => row.title).sort();
 }
 
-async function createFamily() {
-  const institution = await createTestInstitution(server);
-  const schoolClass = await institution.createClass();
-  const student = await institution.createStudent({ classId: schoolClass.id });
-  const sibling = await institution.createStudent({ classId: schoolClass.id, fullName: 'Can Yılmaz' });
+async function createSiblings() {
+  const { institution, student, teacher } = await createFamily(server);
+  const sibling = await institution.createStudent({ fullName: 'Can Yılmaz' });
   const parent = await institution.createParent([student, sibling], { locale: 'en' });
-  const teacher = await institution.createTeacher([schoolClass]);
-  return { institution, student, sibling, parent, teacher };
+  return { student, sibling, parent, teacher };
 }
 
 const jobContext = { db: server.db, now: server.clock.getCurrentTime() };
 
 test("a teacher's action notifies a parent in the parent's language", async () => {
-  const { student, parent, teacher } = await createFamily();
+  const { student, parent, teacher } = await createSiblings();
   await runAsUser(teacher, (transaction) =>
     notifyAboutStudents(transaction, createHomeworkNotification([student])),
   );
@@ -62,7 +60,7 @@ test("a teacher's action notifies a parent in the parent's language", async () =
 });
 
 test('a job notifies without claims', async () => {
-  const { student } = await createFamily();
+  const { student } = await createSiblings();
   await notifyAboutStudents(
     jobContext,
     createHomeworkNotification([student], { target: { type: 'homework' } }),
@@ -71,13 +69,13 @@ test('a job notifies without claims', async () => {
 });
 
 test('a student outside the audience is not notified', async () => {
-  const { student } = await createFamily();
+  const { student } = await createSiblings();
   await notifyAboutStudents(jobContext, createHomeworkNotification([student], { audience: ['parent'] }));
   expect(await listTitles(student)).toEqual([]);
 });
 
 test('a repeated deduplication key leaves one notification per child', async () => {
-  const { student, sibling, parent } = await createFamily();
+  const { student, sibling, parent } = await createSiblings();
   const notification = createHomeworkNotification([student, sibling], { deduplicationKey: 'homework:1' });
   await Promise.all([
     notifyAboutStudents(jobContext, notification),
@@ -89,7 +87,7 @@ test('a repeated deduplication key leaves one notification per child', async () 
 test.each(['student', 'parent'] as const)(
   'a parent is not notified when the %s is deactivated',
   async (role) => {
-    const family = await createFamily();
+    const family = await createSiblings();
     await server.db.update(users).set({ deactivatedAt: jobContext.now }).where(eq(users.id, family[role].id));
     await notifyAboutStudents(jobContext, createHomeworkNotification([family.student]));
     expect(await listTitles(family.parent)).toEqual([]);
@@ -97,14 +95,14 @@ test.each(['student', 'parent'] as const)(
 );
 
 test('notifyUsers does not notify the parents of the given users', async () => {
-  const { student, parent } = await createFamily();
+  const { student, parent } = await createSiblings();
   const createText = () => ({ title: 'Duyuru', body: '' });
   await notifyUsers(jobContext, { kind: 'general', userIds: [student.id], createText });
   expect([await listTitles(student), await listTitles(parent)]).toEqual([['Duyuru'], []]);
 });
 
 test('the database creates no notification for another institution', async () => {
-  const { student } = await createFamily();
+  const { student } = await createSiblings();
   const { admin } = await createTestInstitution(server);
   const messages = JSON.stringify([{ recipientId: student.id, title: 'Duyuru', body: '' }]);
   await admin.runSql(sql`select app.create_notifications('general', null, null, now(), ${messages})`);
@@ -112,7 +110,7 @@ test('the database creates no notification for another institution', async () =>
 });
 
 test("the database lists no classmate's family to a student", async () => {
-  const { student, sibling } = await createFamily();
+  const { student, sibling } = await createSiblings();
   const query = sql`select * from app.list_notification_recipients(array[${sibling.id}::uuid])`;
   expect(await student.runSql(query)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getQuestionLength, MAX_QUESTION_LENGTH } from '@netrota/core/domain/coach';
 import { AppText } from '../../components/AppText';
 import { TextBox } from '../../components/forms/TextBox';
@@ -17,6 +17,8 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
   const { draft, setDraft, pendingQuestion, sendDraft } = conversation;
   const length = getQuestionLength(draft);
   const isTooLong = length > MAX_QUESTION_LENGTH;
+  const { fontScale } = useWindowDimensions();
+  const maxHeight = draft ? MAX_INPUT_HEIGHT : CONTROL_HEIGHT * fontScale;
   const sendButton = (
     <View style={styles.sendButton}>
       <IconButton
@@ -36,13 +38,11 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
         value={draft}
         onChangeText={setDraft}
         multiline
-        // An empty input is one line high. With text, it grows up to MAX_INPUT_HEIGHT.
-        numberOfLines={draft ? undefined : 1}
         hasSystemFont
         isInvalid={isTooLong}
         trailing={sendButton}
         boxStyle={styles.box}
-        style={styles.input}
+        style={[styles.input, { maxHeight }]}
       />
       {length > 0 && (
         <AppText
@@ -60,7 +60,7 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
 
 const styles = StyleSheet.create({
   box: { gap: 0, paddingLeft: SPACING.lg, borderRadius: MIN_TOUCH_SIZE / 2 + SPACING.xs },
-  input: { minHeight: CONTROL_HEIGHT, maxHeight: MAX_INPUT_HEIGHT, paddingVertical: SPACING.lg },
+  input: { minHeight: CONTROL_HEIGHT, paddingVertical: SPACING.lg },
   sendButton: { alignSelf: 'flex-end', paddingVertical: SPACING.xs },
   counter: { paddingRight: SPACING.md },
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { userRoutes } from '@netrota/core/api/people';
+import { userRoutes } from '@netrota/core/api/users';
 import { scheduleRoutes } from '@netrota/core/api/schedule';
 import { createInMemoryServer } from './support/inMemoryServer';
 import { ADMIN, STUDENT, TEACHER } from './support/profiles';

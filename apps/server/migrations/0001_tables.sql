@@ -709,9 +709,13 @@ CREATE INDEX "result_subjects_section_index" ON "result_subjects" USING btree ("
 CREATE VIEW "public"."approved_absences" WITH (security_invoker = true) AS (
   select entries.student_id, entries.mark, entries.lesson_id, lessons.date, lessons.hour, lessons.subject_id
   from attendance_entries as entries
-  join attendance_batches as batches on batches.lesson_id = entries.lesson_id
-  join lessons on lessons.id = entries.lesson_id
-  where entries.mark <> 'present' and batches.status = 'approved'
+  cross join lateral (
+    select lessons.date, lessons.hour, lessons.subject_id
+    from lessons join attendance_batches as batches on batches.lesson_id = lessons.id
+    where lessons.id = entries.lesson_id and batches.status = 'approved'
+    limit 1
+  ) as lessons
+  where entries.mark <> 'present'
 );--> statement-breakpoint
 CREATE VIEW "public"."result_summaries" WITH (security_invoker = true) AS (
   select results.student_id, results.class_id, results.exam_id,

@@ -43,7 +43,8 @@ export const school = defineTranslations({
       rejectionNotice: 'Reddedildi: {{reason}}',
       submittedNotice: 'Onay bekliyor. Onaylanana kadar değiştirebilirsiniz.',
       approvedNotice: 'Onaylandı. Yalnızca kurum yöneticisi düzeltebilir.',
-      offlineNote: 'Kaydetmek için bağlantı gerekli. Girdikleriniz bu ekranda duruyor.',
+      correctionNotice: 'Onaylandı. Düzeltebilir ya da öğrenciyi izinli sayabilirsiniz.',
+      offlineNote: 'Bağlantı gerekli. Girdikleriniz ekranda duruyor.',
       submission: {
         action: 'Kaydet ve onaya gönder',
         note: 'Veliler, kurum onayladıktan sonra görür.',
@@ -196,6 +197,7 @@ export const school = defineTranslations({
       rejectionNotice: 'Rejected: {{reason}}',
       submittedNotice: 'Awaiting approval. You can change it until then.',
       approvedNotice: 'Approved. Only an admin can correct it.',
+      correctionNotice: 'Approved. You can correct a mark or excuse a student.',
       offlineNote: 'Connection needed to save. Your input stays on this screen.',
       submission: {
         action: 'Save and submit for approval',

@@ -49,7 +49,9 @@ export type BatchQuery = z.output<typeof batchQuerySchema>;
 const batchSummarySchema = lessonSummarySchema.omit({ isAttendanceMissing: true }).extend({
   batch: batchSchema,
   studentCount: z.number(),
-  absences: z.array(rosterEntrySchema).describe('The students who are not marked present'),
+  absences: z
+    .array(rosterEntrySchema.omit({ studentNumber: true }))
+    .describe('The students who are not marked present'),
 });
 export type BatchSummary = z.output<typeof batchSummarySchema>;
 

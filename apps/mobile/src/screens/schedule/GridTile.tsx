@@ -10,16 +10,21 @@ export const CELL_RADIUS = 10;
 
 interface GridTileProps {
   accessibilityLabel: string;
-  /** `primary` fills the tile, and any other colour tints it. Without one, the tile is transparent. */
+  /** `primary` fills the tile, and any other colour tints it. */
   color?: ColorName;
   onPress: () => void;
   children: ReactNode;
 }
 
 /** A button that fills a cell of `WeekGrid`. */
-export function GridTile({ accessibilityLabel, color, onPress, children }: GridTileProps): ReactNode {
+export function GridTile({
+  accessibilityLabel,
+  color = 'neutralBar',
+  onPress,
+  children,
+}: GridTileProps): ReactNode {
   const { colors } = useTheme();
-  const backgroundColor = color && (color === 'primary' ? colors.primary : createTint(colors[color]));
+  const backgroundColor = color === 'primary' ? colors.primary : createTint(colors[color]);
   return (
     <PressableScale
       aria-label={accessibilityLabel}
@@ -29,6 +34,11 @@ export function GridTile({ accessibilityLabel, color, onPress, children }: GridT
       {children}
     </PressableScale>
   );
+}
+
+export function EmptyGridTile(): ReactNode {
+  const { colors } = useTheme();
+  return <View style={[styles.tile, { backgroundColor: createTint(colors.neutralBar) }]} />;
 }
 
 interface GridTileTextProps {

@@ -1,6 +1,5 @@
 import type { ClassSchedule, Slot } from '@netrota/core/api/schedule';
 import { LESSON_HOURS, suggestHourTimes } from '@netrota/core/domain/schedule';
-import { getGivenName } from '@netrota/core/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,6 +27,11 @@ interface SlotTileProps {
   onPress: () => void;
 }
 
+/** "Murat Erdem" becomes "M.E." */
+function abbreviateName(fullName: string): string {
+  return fullName.replace(/(\S)\S*\s*/gu, '$1.');
+}
+
 function SlotTile({ weekday, hour, slot, onPress }: SlotTileProps): ReactNode {
   const { t } = useTranslation('schedule');
   const { formatSubject } = useFormatter();
@@ -48,7 +52,7 @@ function SlotTile({ weekday, hour, slot, onPress }: SlotTileProps): ReactNode {
     >
       <GridTileText
         title={abbreviateSubject(slot.subjectId)}
-        subtitle={slot.teacherName ? getGivenName(slot.teacherName) : '–'}
+        subtitle={slot.teacherName ? abbreviateName(slot.teacherName) : '–'}
       />
     </GridTile>
   );

@@ -90,11 +90,5 @@ const useStyles = createStyleHook((colors) => ({
   hour: { width: 36, justifyContent: 'center', paddingLeft: CELL_GAP },
   day: { flex: 1, alignItems: 'center', paddingVertical: SPACING.xs, borderRadius: CELL_RADIUS },
   today: { backgroundColor: colors.highlight },
-  cell: {
-    flex: 1,
-    minHeight: 60,
-    gap: CELL_GAP,
-    borderRadius: CELL_RADIUS,
-    backgroundColor: `${colors.surfaceMuted}80`,
-  },
+  cell: { flex: 1, minHeight: 60, gap: CELL_GAP },
 }));

@@ -11,8 +11,9 @@ import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { useCurrentTime, useToday } from '../../hooks/useTurkeyClock';
 import type { ColorName } from '../../theme/colors';
+import { SPACING } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
-import { GridTile, GridTileText } from '../schedule/GridTile';
+import { EmptyGridTile, GridTile, GridTileText } from '../schedule/GridTile';
 import { useLessonFormatter } from '../schedule/useLessonFormatter';
 import { WeekGrid } from '../schedule/WeekGrid';
 import { ATTENDANCE_STATES, getAttendanceState, STATE_APPEARANCES } from './attendanceAppearance';
@@ -56,7 +57,7 @@ function LessonTile({ lesson, color }: { lesson: LessonSummary; color?: ColorNam
 export function StateLegend(): ReactNode {
   const { t } = useTranslation('school');
   return (
-    <Row gap="md" justify="center" isWrapping>
+    <Row justify="center" isWrapping style={styles.legend}>
       {ATTENDANCE_STATES.map((state) => (
         <Row key={state} gap="xs">
           <Icon
@@ -89,18 +90,21 @@ export function LessonGrid({
 
   function renderCell(weekday: number, hour: number): ReactNode {
     const date = addDaysToDate(weekStart, weekday - 1);
-    return lessons
-      .filter((lesson) => lesson.date === date && lesson.hour === hour)
-      .map((lesson) => (
-        <LessonTile
-          key={lesson.slotId}
-          lesson={lesson}
-          color={CLASS_COLORS[classNames.indexOf(lesson.className) % CLASS_COLORS.length]}
-        />
-      ));
+    const cellLessons = lessons.filter((lesson) => lesson.date === date && lesson.hour === hour);
+    if (cellLessons.length === 0) return <EmptyGridTile />;
+    return cellLessons.map((lesson) => (
+      <LessonTile
+        key={lesson.slotId}
+        lesson={lesson}
+        color={CLASS_COLORS[classNames.indexOf(lesson.className) % CLASS_COLORS.length]}
+      />
+    ));
   }
 
   return <WeekGrid hours={hours} items={lessons} weekStart={weekStart} renderCell={renderCell} />;
 }
 
-const styles = StyleSheet.create({ stateIcon: { height: STATE_ICON_SIZE } });
+const styles = StyleSheet.create({
+  stateIcon: { height: STATE_ICON_SIZE },
+  legend: { columnGap: SPACING.md, rowGap: SPACING.xs },
+});

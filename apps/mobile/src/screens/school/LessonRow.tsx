@@ -10,6 +10,7 @@ import { useUser } from '../../hooks/useUser';
 import { joinDetails } from '../../utils/joinDetails';
 import { useLessonFormatter } from '../schedule/useLessonFormatter';
 import { getAttendanceState, STATE_APPEARANCES } from './attendanceAppearance';
+import { useIsCompactLayout } from './useIsCompactLayout';
 import { useOpenLesson } from './useOpenLesson';
 
 interface LessonRowProps {
@@ -23,6 +24,7 @@ export function LessonRow({ lesson, hasBadge }: LessonRowProps): ReactNode {
   const { formatHour, formatLessonDate, formatLessonTitle, formatTimeRange } = useLessonFormatter();
   const user = useUser();
   const today = useToday();
+  const isCompact = useIsCompactLayout();
   const openLesson = useOpenLesson();
   const state = getAttendanceState(lesson);
   const isToday = lesson.date === today;
@@ -31,7 +33,7 @@ export function LessonRow({ lesson, hasBadge }: LessonRowProps): ReactNode {
     : formatLessonDate(lesson);
   return (
     <ListRow
-      leading={<SubjectTile subjectId={lesson.subjectId} />}
+      leading={!isCompact && <SubjectTile subjectId={lesson.subjectId} />}
       title={formatLessonTitle(lesson)}
       subtitle={joinDetails(time, lesson.teacherId !== user.id && lesson.teacherName)}
       trailing={

@@ -1,4 +1,3 @@
-import type { HomeworkDetail } from '@netrota/core/api/schoolHomework';
 import type { Homework, LessonKey } from '@netrota/core/api/schoolLessons';
 import { Stack } from '../../navigation/routes';
 import type { AttendanceState } from './attendanceAppearance';

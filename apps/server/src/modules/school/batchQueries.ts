@@ -1,7 +1,7 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Page } from '@netrota/core/api/schemas';
 import type { BatchQuery, BatchSummary } from '@netrota/core/api/schoolAttendance';
-import type { AttendanceEntry, Batch, RosterEntry } from '@netrota/core/api/schoolLessons';
+import type { AttendanceEntry, Batch } from '@netrota/core/api/schoolLessons';
 import { foldText } from '@netrota/core/domain/text';
 import { collateTurkish, equalsAny, selectJsonRows } from '../../db/expressions';
 import { insertRows } from '../../db/insertRows';
@@ -16,10 +16,19 @@ import { ApiError } from '../../http/ApiError';
 import { selectTeacherName } from '../schedule/queries';
 import { batchColumns, lessonColumns } from './storedLessons';
 
-const selectAbsences = sql`
-  select student_id as "studentId", full_name as "fullName", student_number as "studentNumber", mark
-  from attendance_entries join users on users.id = student_id
-  where lesson_id = ${lessons.id} and mark <> 'present'`;
+const fromLessonAbsences = sql`from attendance_entries where lesson_id = ${lessons.id} and mark <> 'present'`;
+
+// Names are scalar subqueries, because the planner runs a join as a scan of every user for each batch.
+const absences = selectJsonRows<BatchSummary['absences'][number]>(sql`
+  select student_id as "studentId", mark,
+    ${collateTurkish(sql`(select full_name from users where id = student_id)`)} as "fullName"
+  ${fromLessonAbsences} order by "fullName"`);
+
+function hasAbsentStudent(search: string): SQL {
+  return sql`exists (
+    select ${fromLessonAbsences}
+      and strpos((select search_name from users where id = student_id), ${foldText(search)}) > 0)`;
+}
 
 /** A batch names the teacher who submitted it, who may have stood in for the lesson's own. */
 export function listBatches(
@@ -33,9 +42,7 @@ export function listBatches(
       teacherName: selectTeacherName(attendanceBatches.teacherId),
       batch: batchColumns,
       studentCount: db.$count(attendanceEntries, eq(attendanceEntries.lessonId, lessons.id)),
-      absences: selectJsonRows<RosterEntry>(
-        sql`${selectAbsences} order by ${collateTurkish(sql`full_name`)}`,
-      ),
+      absences,
     })
     .from(attendanceBatches)
     .innerJoin(
@@ -48,7 +55,7 @@ export function listBatches(
         eq(attendanceBatches.institutionId, user.institutionId),
         eq(attendanceBatches.status, status),
         classId ? eq(lessons.classId, classId) : undefined,
-        search ? sql`exists (${selectAbsences} and strpos(search_name, ${foldText(search)}) > 0)` : undefined,
+        search ? hasAbsentStudent(search) : undefined,
       ),
     )
     .orderBy(desc(lessons.date), lessons.hour, collateTurkish(classes.name));

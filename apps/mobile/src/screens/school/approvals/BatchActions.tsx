@@ -39,7 +39,7 @@ export function BatchActions({ summary, isApproving, onApprove, onReject }: Batc
       <Column isFlexible>
         <Button
           {...createLabelProps(t('approvals.reject'))}
-          variant="destructive"
+          variant="secondary"
           isCompact
           onPress={onReject}
         />
@@ -47,7 +47,7 @@ export function BatchActions({ summary, isApproving, onApprove, onReject }: Batc
       <Column isFlexible>
         <Button
           {...createLabelProps(t('approvals.approve'))}
-          variant="secondary"
+          variant="accent"
           icon={Check}
           isCompact
           isBusy={isApproving}

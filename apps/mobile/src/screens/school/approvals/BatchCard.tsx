@@ -1,5 +1,4 @@
 import type { BatchSummary } from '@netrota/core/api/schoolAttendance';
-import type { RosterEntry } from '@netrota/core/api/schoolLessons';
 import { ATTENDANCE_MARKS } from '@netrota/core/domain/attendance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +22,7 @@ interface BatchCardProps {
   actions?: ReactNode;
 }
 
-function AbsenceNames({ absences }: { absences: RosterEntry[] }): ReactNode {
+function AbsenceNames({ absences }: Pick<BatchSummary, 'absences'>): ReactNode {
   return ATTENDANCE_MARKS.map((mark) => {
     const names = absences.filter((absence) => absence.mark === mark).map((absence) => absence.fullName);
     return (

@@ -36,11 +36,13 @@ function MarkTotals({ lesson, draft }: RosterProps): ReactNode {
 
 function BatchNotice({ batch: { status, rejectionReason } }: { batch: Batch }): ReactNode {
   const { t } = useTranslation('school');
-  const text =
-    status === 'rejected'
-      ? t('lesson.rejectionNotice', { reason: rejectionReason })
-      : t(`lesson.${status}Notice`);
-  return <Notice tone={STATE_APPEARANCES[status].tone} text={text} />;
+  const isAdmin = useUser().role === 'admin';
+  const texts = {
+    submitted: t('lesson.submittedNotice'),
+    approved: t(isAdmin ? 'lesson.correctionNotice' : 'lesson.approvedNotice'),
+    rejected: t('lesson.rejectionNotice', { reason: rejectionReason }),
+  };
+  return <Notice tone={STATE_APPEARANCES[status].tone} text={texts[status]} />;
 }
 
 export function Roster({ lesson, draft }: RosterProps): ReactNode {

@@ -2,7 +2,7 @@ import type { RosterEntry } from '@netrota/core/api/schoolLessons';
 import { ROLL_CALL_MARKS, type AttendanceMark } from '@netrota/core/domain/attendance';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
@@ -13,10 +13,8 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { MARK_TONES } from '../attendanceAppearance';
 import { MarkBadge } from '../MarkBadge';
+import { useIsCompactLayout } from '../useIsCompactLayout';
 import type { MarkDraft } from './markDraft';
-
-// Below this width, the name needs the avatar's space.
-const MIN_AVATAR_WINDOW_WIDTH = 360;
 
 interface RosterRowProps {
   entry: RosterEntry;
@@ -55,12 +53,12 @@ function MarkSelector({ entry, draft, allowedMarks }: RosterRowProps): ReactNode
 export function RosterRow(props: RosterRowProps): ReactNode {
   const { entry, allowedMarks } = props;
   const formatCaption = useStudentCaption();
-  const { width } = useWindowDimensions();
-  const hasAvatar = width >= MIN_AVATAR_WINDOW_WIDTH && allowedMarks.length <= ROLL_CALL_MARKS.length;
+  const isCompact = useIsCompactLayout();
+  const hasAvatar = !isCompact && allowedMarks.length <= ROLL_CALL_MARKS.length;
   return (
-    <Row gap="sm" style={styles.row}>
+    <Row gap="sm" isWrapping style={styles.row}>
       {hasAvatar && <Avatar name={entry.fullName} />}
-      <Column isFlexible>
+      <Column isFlexible style={styles.name}>
         <AppText variant="rowTitle">{entry.fullName}</AppText>
         {entry.studentNumber ? <AppText variant="caption">{formatCaption(entry)}</AppText> : null}
       </Column>
@@ -71,6 +69,8 @@ export function RosterRow(props: RosterRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   row: { minHeight: MIN_TOUCH_SIZE + 2 * SPACING.sm, paddingVertical: SPACING.sm },
+  // With less space than this, the marks wrap below the name.
+  name: { minWidth: 96 },
   mark: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,

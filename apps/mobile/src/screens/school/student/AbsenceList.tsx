@@ -16,9 +16,10 @@ import { joinDetails } from '../../../utils/joinDetails';
 import { useLessonFormatter } from '../../schedule/useLessonFormatter';
 import { MarkBadge } from '../MarkBadge';
 
-function TermTotals({ terms: [currentTerm, ...earlierTerms] }: { terms: AbsenceTotals[] }): ReactNode {
+function TermTotals({ terms: [currentTerm, ...otherTerms] }: { terms: AbsenceTotals[] }): ReactNode {
   const { t } = useTranslation('school');
   if (!currentTerm) return null;
+  const earlierTerms = otherTerms.filter((term) => term.absentCount + term.lateCount + term.excusedCount > 0);
   const formatOtherMarks = ({ lateCount, excusedCount }: AbsenceTotals): string =>
     joinDetails(t('markCounts.late', { count: lateCount }), t('markCounts.excused', { count: excusedCount }));
   return (

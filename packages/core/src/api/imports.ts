@@ -32,7 +32,9 @@ const resultPreviewSchema = matchedRowSchema.extend({
 });
 export type ResultPreview = z.output<typeof resultPreviewSchema>;
 
-const resultOutcomeSchema = matchingOutcomeSchema.extend({ rows: z.array(resultPreviewSchema) });
+const resultOutcomeSchema = matchingOutcomeSchema.extend({
+  rows: z.array(resultPreviewSchema).describe('Empty unless `dryRun` is set'),
+});
 export type ResultOutcome = z.output<typeof resultOutcomeSchema>;
 
 export const resultImportRoutes = {

@@ -25,7 +25,7 @@ type FileSender<Outcome> = (input: {
 }) => Promise<Outcome>;
 
 export interface FileImport<Outcome> {
-  /** The last successful preview. A failed request keeps it. */
+  /** The last successful preview. Its `options` include a change that is still being sent. */
   preview: ImportPreview<Outcome> | null;
   /** Set while a newly picked file is being sent and read. */
   progress: { fileName: string; fraction: number } | null;
@@ -65,6 +65,8 @@ export function useFileImport<Outcome>(sendFile: FileSender<Outcome>): FileImpor
   });
   const optionsMutation = useMutation({
     mutationFn: (upload: Upload) => loadPreview(upload),
+    // Mutations of one scope run in order, so an earlier preview never replaces a later one.
+    scope: { id: 'importOptions' },
     onError: (error) => showErrorToast(error),
   });
   const importMutation = useMutation({
@@ -74,7 +76,7 @@ export function useFileImport<Outcome>(sendFile: FileSender<Outcome>): FileImpor
   });
 
   return {
-    preview,
+    preview: preview && optionsMutation.isPending ? { ...preview, ...optionsMutation.variables } : preview,
     progress: fileMutation.isPending ? progress : null,
     fileError: fileMutation.error,
     isBusy: fileMutation.isPending || optionsMutation.isPending || importMutation.isPending,

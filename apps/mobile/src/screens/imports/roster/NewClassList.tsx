@@ -58,7 +58,7 @@ export function NewClassList({
   onChange,
 }: {
   classes: ClassChoice[];
-  onChange: (classes: ClassChoice[]) => void;
+  onChange: (choice: ClassChoice) => void;
 }): ReactNode {
   const { t } = useTranslation('imports');
   const formatGrade = useGradeFormatter();
@@ -67,7 +67,7 @@ export function NewClassList({
 
   function applyChoice(choice: ClassChoice): void {
     control.onClose();
-    onChange(classes.map((newClass) => (newClass.name === choice.name ? choice : newClass)));
+    onChange(choice);
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { RosterPreview } from '@netrota/core/api/importRoster';
+import type { ClassChoice, RosterPreview } from '@netrota/core/api/importRoster';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Notice } from '../../../components/Notice';
@@ -33,6 +33,12 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>):
   const template = useRosterTemplate();
   const { preview, changeOptions } = fileImport;
   const fileName = createWorkbookName(t('roster.fileName'), t('file.template'));
+
+  function changeClass(choice: ClassChoice): void {
+    const otherChoices = preview?.options.classes?.filter(({ name }) => name !== choice.name) ?? [];
+    changeOptions({ ...preview?.options, classes: [...otherChoices, choice] });
+  }
+
   return (
     <ImportWizard
       target={{ kind: 'roster' }}
@@ -50,10 +56,7 @@ export function RosterImportScreen({ navigation }: ScreenProps<'RosterImport'>):
               parentCount: preview.outcome.newParentCount,
             })}
           />
-          <NewClassList
-            classes={preview.outcome.newClasses}
-            onChange={(classes) => changeOptions({ ...preview.options, classes })}
-          />
+          <NewClassList classes={preview.outcome.newClasses} onChange={changeClass} />
         </>
       )}
     </ImportWizard>

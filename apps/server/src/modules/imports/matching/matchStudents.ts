@@ -59,9 +59,9 @@ export async function matchStudents<Item extends SourceRecord>(
   const assignedStudents = resolveAssignments(students, assignments);
   const findStudent = createStudentFinder(students);
   const found = await convertRecords(sourceRecords, (record) => ({
-    ...record,
     student: assignedStudents.get(record.lineNumber) ?? findStudent(record.identity),
     isAssigned: assignedStudents.has(record.lineNumber),
+    ...record,
   }));
   const [records, duplicates] = partitionDuplicates<Item>(found.records);
   const errors = mergeRowErrors(

@@ -46,8 +46,11 @@ export async function importResultRecords(
   const { records: merges } = await convertRecords(matching.records, (record) => {
     const { lineNumber, student } = record;
     const { result: counts, errors } = mergeResult(record, exam.sections, storedResults[student.id]);
-    const result = counts && { ...counts, student, scores: selectScores(record) };
-    const row = result && { lineNumber, student, ...previewResult(exam, result, storedResults[student.id]) };
+    const result = counts && { student, scores: selectScores(record), ...counts };
+    const row =
+      result && dryRun
+        ? { lineNumber, student, ...previewResult(exam, result, storedResults[student.id]) }
+        : null;
     return { result, row, errors };
   });
   const results = merges.flatMap(({ result }) => result ?? []);

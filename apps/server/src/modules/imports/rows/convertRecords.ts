@@ -37,7 +37,7 @@ export function readRecords<Values>(
   table: Table,
   readValues: (row: GridRow & SourceRecord) => Values,
 ): Promise<RecordSet<SourceRecord & Values>> {
-  const rows = table.rows.map((row) => ({ ...row, identity: readIdentity(table, row) }));
+  const rows = table.rows.map((row) => ({ identity: readIdentity(table, row), ...row }));
   return convertRecords(rows, (row) => ({
     lineNumber: row.lineNumber,
     identity: row.identity,

@@ -71,6 +71,16 @@ defineTour('quizzes', 'results', async (tour) => {
   await pressButton('Cebirsel İfadeler ve Denklemler');
   await tour.findControl('button', t('quizzes:edit')).waitFor();
   await captureState('results-upcoming');
+  await pressButton(t('quizzes:edit'));
+  await pressTab(t('quizzes:builder.steps.assignment'));
+  await captureState('builder-edit');
+  await pressButton(t('quizzes:builder.showPreview'));
+  await pressButton(t('quizzes:builder.removeQuestion', { number: 1 }));
+  await pressButton(t('save'));
+  await tour.findControl('button', t('quizzes:edit')).waitFor();
+  await tour.findText(t('questionCount', { count: 5 })).waitFor();
+  await pressButton(t('quizzes:results.delete'));
+  await captureState('delete-sheet');
 });
 
 defineTour('quizzes', 'taking', async (tour) => {
@@ -92,11 +102,16 @@ defineTour('quizzes', 'taking', async (tour) => {
   await tour.findControl('button', t('quizzes:take.overview')).waitFor();
   await captureState('submit-offline');
   await tour.setOffline(false);
+  await tour.findText(t('offline')).waitFor({ state: 'hidden' });
+  await tour.findText(t('refreshFailed')).waitFor({ state: 'hidden' });
+  await pressButton(t('quizzes:take.finish'));
+  await pressButton(t('quizzes:take.submit'));
+  await tour.findText(t('quizzes:outcome.score')).waitFor();
+  await captureScreen('submitted');
   await pressButton(t('back'));
 
   const titlesByState = {
     'take-upcoming': 'Cebirsel İfadeler ve Denklemler',
-    submitted: 'Olasılık Mini Test',
     review: 'Üslü İfadeler Tekrar Testi',
     missed: 'Veri Analizi Mini Test',
   };

@@ -190,7 +190,7 @@ describe('the builder, opened from a weak topic', () => {
   test('adds a newly written question to the edited draft', async () => {
     const server = await openBuilder();
     await pressControl('checkbox', /√49/);
-    await pressButton('Add question');
+    await pressButton('Write a new question');
     await fillQuestionForm();
     await pressButton('Save');
     await pressControl('tab', '3. Preview');

@@ -16,9 +16,11 @@ interface QuestionListProps {
   filter: QuestionFilter;
   renderQuestion: (question: Question) => ReactNode;
   onCreate: () => void;
+  /** Shown above the questions, unless there are none. */
+  header?: ReactNode;
 }
 
-export function QuestionList({ filter, renderQuestion, onCreate }: QuestionListProps): ReactNode {
+export function QuestionList({ filter, renderQuestion, onCreate, header }: QuestionListProps): ReactNode {
   const { t } = useTranslation('quizzes');
   const [search] = useDebounce(filter.search, FILTER_DEBOUNCE_MS);
   const questionsQuery = useQuestions({ ...filter, search });
@@ -34,6 +36,7 @@ export function QuestionList({ filter, renderQuestion, onCreate }: QuestionListP
           layout="cards"
           getKey={(question) => question.id}
           renderItem={renderQuestion}
+          header={questions.length > 0 && header}
           empty={
             <EmptyState
               {...emptyContent}

@@ -1,3 +1,4 @@
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,6 +37,15 @@ export function QuestionStep({ form, filter, onCreate, onContinue }: QuestionSte
       <QuestionList
         filter={filter}
         onCreate={onCreate}
+        header={
+          <Button
+            label={t('builder.writeQuestion')}
+            variant="secondary"
+            icon={Plus}
+            isCompact
+            onPress={onCreate}
+          />
+        }
         renderQuestion={(question) => (
           <PressableScale
             role="checkbox"

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
-import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +6,6 @@ import type { QuestionContent, QuestionFilter } from '@netrota/core/api/quizQues
 import type { AssignableClass } from '@netrota/core/api/quizSchemas';
 import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { StackHeader } from '../../../components/headers/StackHeader';
-import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/screen/Screen';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -22,6 +20,7 @@ import { formatAssignedClasses, quizFormSchema, type QuizFormValues } from './qu
 import { useQuizSave } from './useQuizSave';
 
 const STEPS = ['questions', 'assignment', 'preview'] as const;
+type Step = (typeof STEPS)[number];
 
 interface QuizEditorProps {
   /** Absent for a new quiz. */
@@ -43,7 +42,7 @@ export function QuizEditor({
   const { t } = useTranslation(['quizzes', 'common']);
   const navigation = useNavigation();
   const builderRouteKey = useRoute().key;
-  const [step, setStep] = useState<(typeof STEPS)[number]>('questions');
+  const [step, setStep] = useState<Step>('questions');
   const [filter, setFilter] = useState(initialFilter);
   const form = useSchemaForm(quizFormSchema, initialValues);
   const [title, assigneeIds] = useWatch({ control: form.control, name: ['title', 'assigneeIds'] });
@@ -80,23 +79,21 @@ export function QuizEditor({
     return form.handleSubmit(onValid, (errors) => setStep(errors.questions ? 'questions' : 'assignment'))();
   }
 
+  function openStep(newStep: Step): void {
+    if (newStep === 'preview') void validateForm(() => setStep('preview'));
+    else setStep(newStep);
+  }
+
   const header = (
     <>
       <StackHeader
         title={title.trim() || t(quizId ? 'edit' : 'create')}
         subtitle={formatAssignedClasses(classes, assigneeIds)}
-        action={
-          step === 'questions' && (
-            <IconButton icon={Plus} accessibilityLabel={t('question.create')} onPress={openQuestionForm} />
-          )
-        }
       />
       <SegmentedControl
         options={STEPS.map((value) => ({ value, label: t(`builder.steps.${value}`) }))}
         value={step}
-        onChange={(newStep) =>
-          newStep === 'preview' ? void validateForm(() => setStep('preview')) : setStep(newStep)
-        }
+        onChange={openStep}
       />
       {step === 'questions' && <QuestionFilterBar filter={filter} onChange={setFilter} />}
     </>
@@ -112,11 +109,7 @@ export function QuizEditor({
         />
       )}
       {step === 'assignment' && (
-        <AssignmentStep
-          form={form}
-          classes={classes}
-          onContinue={() => validateForm(() => setStep('preview'))}
-        />
+        <AssignmentStep form={form} classes={classes} onContinue={() => openStep('preview')} />
       )}
       {step === 'preview' && (
         <PreviewStep

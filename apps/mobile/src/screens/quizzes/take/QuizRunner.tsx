@@ -44,6 +44,11 @@ export function QuizRunner({ quiz, clockOffsetMs, isLocked, submission }: QuizRu
     });
   }
 
+  function openQuestion(newIndex: number): void {
+    if (!isReadOnly) submission.reset();
+    saveQuizDraft(quiz.id, { answers, questionIndex: newIndex });
+  }
+
   return (
     <>
       {/* The key starts each question at the top of the screen. */}
@@ -93,7 +98,7 @@ export function QuizRunner({ quiz, clockOffsetMs, isLocked, submission }: QuizRu
         draft={draft}
         isLocked={isLocked}
         submission={submission}
-        onOpenQuestion={(newIndex) => saveQuizDraft(quiz.id, { answers, questionIndex: newIndex })}
+        onOpenQuestion={openQuestion}
       />
     </>
   );

@@ -35,6 +35,8 @@ export function QuizRunnerFooter({
   const { answers, questionIndex } = draft;
   const isAnswered = answers[questionIndex] !== null;
   const isLastQuestion = questionIndex === answers.length - 1;
+  // It stays true after a failed submission, so that the button that retries it is on screen.
+  const isSubmitting = !submission.isIdle && !isLocked;
   const unansweredCount = answers.length - countAnsweredQuestions(answers);
 
   function askToSubmit(): void {
@@ -77,7 +79,7 @@ export function QuizRunnerFooter({
           accessibilityLabel={t('take.overview')}
           onPress={overviewSheet.onOpen}
         />
-        <Column isFlexible>{isLastQuestion || submission.isPending ? finishButton : nextButton}</Column>
+        <Column isFlexible>{isLastQuestion || isSubmitting ? finishButton : nextButton}</Column>
       </Row>
       <Sheet {...overviewSheet} title={t('take.overview')} footer={finishButton}>
         <AnswerGrid

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg, { Line } from 'react-native-svg';
-import type { NetSeries, ProgressReport } from '@netrota/core/api/results';
+import type { NetPoint, NetSeries, ProgressReport } from '@netrota/core/api/results';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
@@ -11,12 +11,19 @@ import { LineChart } from '../charts/LineChart';
 import { Column, Row } from '../Layout';
 import { ChangeBadge } from './ChangeBadge';
 
+export interface ReferenceSeries {
+  label: string;
+  getNet: (point: NetPoint) => number | null;
+}
+
 interface NetChartCardProps {
   series: NetSeries;
   exams: ProgressReport['exams'];
   color: ColorName;
   /** Names the solid line in the legend. */
   seriesLabel: string;
+  /** The dashed line; defaults to the class average. */
+  reference?: ReferenceSeries;
 }
 
 function LegendItem({
@@ -48,18 +55,18 @@ function LegendItem({
 }
 
 /** The average net, the trend and the chart of one series. */
-export function NetChartCard({ series, exams, color, seriesLabel }: NetChartCardProps): ReactNode {
+export function NetChartCard({ series, exams, color, seriesLabel, reference }: NetChartCardProps): ReactNode {
   const { t } = useTranslation('results');
   const { formatNet, formatDate } = useFormatter();
   if (series.averageNet === null) return null;
   const maxNet = Math.max(...series.points.map((point) => point.questionCount));
-  const points = series.points.flatMap(({ examIndex, net, classAverageNet }) => {
-    const exam = exams[examIndex];
+  const points = series.points.flatMap((point) => {
+    const exam = exams[point.examIndex];
     return exam
       ? [
           {
-            value: net,
-            referenceValue: classAverageNet,
+            value: point.net,
+            referenceValue: reference ? reference.getNet(point) : point.classAverageNet,
             axisLabel: formatDate(exam.date, 'short'),
             title: exam.title,
           },
@@ -87,7 +94,7 @@ export function NetChartCard({ series, exams, color, seriesLabel }: NetChartCard
       <Row gap="lg">
         <LegendItem label={seriesLabel} color={color} />
         {points.filter((point) => point.referenceValue !== null).length > 1 && (
-          <LegendItem label={t('classAverage')} color="outline" isDashed />
+          <LegendItem label={reference?.label ?? t('classAverage')} color="outline" isDashed />
         )}
       </Row>
     </Card>

@@ -1,10 +1,24 @@
+import { Stack } from '../../navigation/routes';
+import { ClassAnalyticsScreen } from './class/ClassAnalyticsScreen';
+import { StudentAbsencesScreen } from './student/StudentAbsencesScreen';
+import { StudentOverviewScreen } from './student/StudentOverviewScreen';
+
+export type StudentParams = { studentId: string; studentName: string };
+
 export type AnalyticsTabParamList = {
   Classes: undefined;
 };
 
 export type AnalyticsParamList = {
   ClassAnalytics: { classId: string };
-  StudentOverview: { studentId: string; studentName: string };
+  StudentOverview: StudentParams;
+  StudentAbsences: StudentParams;
 };
 
-export const analyticsScreens = null;
+export const analyticsScreens = (
+  <Stack.Group>
+    <Stack.Screen name="ClassAnalytics" component={ClassAnalyticsScreen} />
+    <Stack.Screen name="StudentOverview" component={StudentOverviewScreen} />
+    <Stack.Screen name="StudentAbsences" component={StudentAbsencesScreen} />
+  </Stack.Group>
+);

@@ -1,26 +1,23 @@
-import Pencil from 'lucide-react-native/icons/pencil';
 import Target from 'lucide-react-native/icons/target';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getWeekStart } from '@netrota/core/domain/dates';
-import { Button } from '../../components/Button';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { WeekSwitcher } from '../../components/headers/WeekSwitcher';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/screen/Screen';
-import { ScreenFooter } from '../../components/screen/ScreenFooter';
 import { useToday } from '../../hooks/useTurkeyClock';
-import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
+import { EditProgramFooter } from './EditProgramFooter';
 import { ProgramWeek } from './week/ProgramWeek';
 
 /** A student's program, opened by a teacher or an admin. */
 export function StudentProgramScreen({ route, navigation }: ScreenProps<'StudentProgram'>): ReactNode {
   const { t } = useTranslation('program');
   const { studentId, studentName } = route.params;
-  const { isGuidance } = useUser();
-  const [weekStart, setWeekStart] = useState(getWeekStart(useToday()));
+  const today = useToday();
+  const [weekStart, setWeekStart] = useState(route.params.weekStart ?? getWeekStart(today));
   const header = (
     <>
       <StackHeader
@@ -41,15 +38,7 @@ export function StudentProgramScreen({ route, navigation }: ScreenProps<'Student
   return (
     <Screen header={header}>
       <ProgramWeek studentId={studentId} weekStart={weekStart} />
-      {isGuidance && (
-        <ScreenFooter>
-          <Button
-            icon={Pencil}
-            label={t('editor.open')}
-            onPress={() => navigation.navigate('ProgramEditor', { studentId, studentName, weekStart })}
-          />
-        </ScreenFooter>
-      )}
+      <EditProgramFooter studentId={studentId} studentName={studentName} weekStart={weekStart} />
     </Screen>
   );
 }

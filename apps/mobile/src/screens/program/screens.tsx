@@ -9,7 +9,7 @@ export type ProgramTabParamList = {
 };
 
 export type ProgramParamList = {
-  StudentProgram: { studentId: string; studentName: string };
+  StudentProgram: { studentId: string; studentName: string; weekStart?: string };
   ProgramEditor: { studentId: string; studentName: string; weekStart: string };
   Priorities: { studentId: string };
   SubjectHistory: { studentId: string; subjectId: string };

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { countQuestions, type AnswerCounts } from '@netrota/core/domain/net';
 import {
@@ -13,13 +13,13 @@ import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { PressableScale } from '../../../components/PressableScale';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useGridCellWidth } from '../../../hooks/useGridCellWidth';
 import { RADII, SPACING } from '../../../theme/metrics';
 import { STRENGTH_APPEARANCES } from '../../../theme/strengthAppearance';
 import { useTheme } from '../../../theme/useTheme';
 import { joinDetails } from '../../../utils/joinDetails';
 
 const STAGGER_DELAY_MS = 30;
-const MIN_THREE_COLUMN_WIDTH = 360;
 
 export interface StrengthCell {
   title: string;
@@ -64,8 +64,7 @@ function StrengthTile({ title, counts, onPress }: StrengthCell): ReactNode {
 }
 
 export function StrengthGrid({ cells }: { cells: StrengthCell[] }): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '33.33%' : '50%';
+  const cellWidth = useGridCellWidth();
   return (
     <Row align="stretch" isWrapping style={styles.grid}>
       {cells.map((cell, index) => (

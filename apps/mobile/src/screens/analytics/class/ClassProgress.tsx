@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ClassReport } from '@netrota/core/api/analyticsClasses';
+import type { NetPoint, ReportScope } from '@netrota/core/api/results';
+import { findChartSubject, ReportChart } from '../../../components/results/ReportChart';
+import { EmptyScope } from '../../../components/results/ScopeCaption';
+import { SubjectRates } from '../../../components/results/SubjectRates';
+import { ScreenScroll } from '../../../components/screen/ScreenScroll';
+import { QueryView } from '../../../components/states/QueryView';
+import { useClassProgress } from '../../../hooks/queries/useAnalytics';
+import { WeakestTopics } from './WeakestTopics';
+
+function findInstitutionAverage(
+  report: ClassReport,
+  subjectId: string | null,
+  { examIndex }: NetPoint,
+): number | null {
+  const average = report.institutionAverages.find(
+    (row) => row.subjectId === subjectId && row.examIndex === examIndex,
+  );
+  return average?.net ?? null;
+}
+
+export function ClassProgress({ classId, scope }: { classId: string; scope: ReportScope }): ReactNode {
+  const { t } = useTranslation('analytics');
+  const reportQuery = useClassProgress(classId, scope);
+  const [selectedSubjectId, setSelectedSubjectId] = useState<string | null>(null);
+
+  function renderReport(report: ClassReport): ReactNode {
+    if (report.examCount === 0) return <EmptyScope />;
+    const subject = findChartSubject(report, selectedSubjectId);
+    const subjectId = subject?.subjectId ?? null;
+    return (
+      <>
+        <ReportChart
+          report={report}
+          scope={scope}
+          subject={subject}
+          onSubjectChange={setSelectedSubjectId}
+          seriesLabel={t('class.title')}
+          reference={{
+            label: t('class.institutionAverage'),
+            getNet: (point) => findInstitutionAverage(report, subjectId, point),
+          }}
+        />
+        <WeakestTopics classId={classId} subjectId={subjectId} topics={report.topics} />
+        {!subject && <SubjectRates subjects={report.subjects} onSubjectPress={setSelectedSubjectId} />}
+      </>
+    );
+  }
+
+  return (
+    <QueryView query={reportQuery} skeleton={['chart', 'rows']}>
+      {(report) => <ScreenScroll>{renderReport(report)}</ScreenScroll>}
+    </QueryView>
+  );
+}

@@ -1,0 +1,73 @@
+import { and, desc, eq, exists, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { ProgressReport, ReportScope } from '@netrota/core/api/results';
+import { collateTurkish, equalsAny } from '../../db/expressions';
+import type { Database } from '../../db/pools';
+import type { UserTransaction } from '../../db/runUserTransaction';
+import { exams } from '../../db/schema/exams';
+import { users } from '../../db/schema/people';
+import { examResults } from '../../db/schema/results';
+
+export interface RosterStudent {
+  studentId: string;
+  fullName: string;
+}
+
+/** The results that a class report covers: those of `students` in `exams` (oldest first). */
+export interface ResultSelection {
+  students: RosterStudent[];
+  exams: ProgressReport['exams'];
+}
+
+export function listRosterStudents(db: Database, classId: string): Promise<RosterStudent[]> {
+  return db
+    .select({ studentId: users.id, fullName: users.fullName })
+    .from(users)
+    .where(and(eq(users.classId, classId), isNull(users.deactivatedAt)))
+    .orderBy(collateTurkish(users.fullName), users.id);
+}
+
+/** Selects the published exams in `scope` that at least one of `students` took. */
+export async function createResultSelection(
+  { db, user }: UserTransaction,
+  students: RosterStudent[],
+  { examType, lastExamCount, startDate, endDate }: ReportScope,
+): Promise<ResultSelection> {
+  const studentIds = students.map((student) => student.studentId);
+  const studentResults = db
+    .select({ examId: examResults.examId })
+    .from(examResults)
+    .where(and(eq(examResults.examId, exams.id), equalsAny(examResults.studentId, studentIds)));
+  const newestExams = await db
+    .select({ examId: exams.id, title: exams.title, date: exams.date })
+    .from(exams)
+    .where(
+      and(
+        eq(exams.institutionId, user.institutionId),
+        eq(exams.type, examType),
+        exams.published,
+        startDate ? gte(exams.date, startDate) : undefined,
+        endDate ? lte(exams.date, endDate) : undefined,
+        exists(studentResults),
+      ),
+    )
+    .orderBy(desc(exams.date), desc(exams.createdAt));
+  return { students, exams: newestExams.slice(0, lastExamCount).reverse() };
+}
+
+export function listExamIds(selection: ResultSelection): string[] {
+  return selection.exams.map((exam) => exam.examId);
+}
+
+export function isSelectedResult(
+  table: Record<'studentId' | 'examId', AnyPgColumn>,
+  selection: ResultSelection,
+): SQL | undefined {
+  const studentIds = selection.students.map((student) => student.studentId);
+  return and(equalsAny(table.studentId, studentIds), equalsAny(table.examId, listExamIds(selection)));
+}
+
+/** The zero-based index of `examId` in `selection.exams`. */
+export function selectExamIndex(examId: AnyPgColumn, selection: ResultSelection): SQL<number> {
+  return sql<number>`array_position(${sql.param(listExamIds(selection))}::uuid[], ${examId}) - 1`;
+}

@@ -69,7 +69,7 @@ function createClassStudents(
       role: 'student',
       email:
         LOGIN_EMAILS_BY_STUDENT_NUMBER[identity.studentNumber] ??
-        `ogrenci${identity.studentNumber}@example.com`,
+        `ogrenci.${identity.studentNumber}@example.com`,
       activatedAt: indexInClass < CLASS_SIZE - 2 ? now : null,
     });
   });

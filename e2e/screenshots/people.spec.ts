@@ -22,11 +22,14 @@ defineTour('people', 'list and student', async (tour) => {
   await tour.findControl('button', t('roles.parent') + ' ·').waitFor();
   await captureState('parent-picker');
   await pressButton(t('close'));
+  await pressButton(t('people:links.unlink'));
+  await captureState('unlink-sheet');
+  await pressButton(t('cancel'));
   await pressButton(t('people:deactivation.action'));
   await captureState('deactivate-sheet');
   await pressButton(t('people:deactivation.action'));
   await tour.findText(t('people:deactivation.notice')).scrollIntoViewIfNeeded();
-  await captureState('deactivated');
+  await tour.captureScreen('deactivated');
   await pressButton(t('people:editUser'));
   await tour.captureScreen('form-student');
   await tour.fillField(t('people:fields.studentNumber'), '164');

@@ -1,7 +1,10 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { createTint } from '../theme/colors';
+import { RADII } from '../theme/metrics';
+import { createStyleHook } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { StackedBar } from './charts/Bars';
 import { Row } from './Layout';
 
 interface ProgressCardProps {
@@ -14,6 +17,7 @@ interface ProgressCardProps {
 
 /** A summary card that leads with how much of a task is done. */
 export function ProgressCard({ title, doneCount, totalCount, caption }: ProgressCardProps): ReactNode {
+  const styles = useStyles();
   return (
     <Card variant="summary" gap="xs">
       {title ? (
@@ -29,12 +33,14 @@ export function ProgressCard({ title, doneCount, totalCount, caption }: Progress
           {caption}
         </AppText>
       </Row>
-      <StackedBar
-        segments={[
-          { value: doneCount, color: 'highlight' },
-          { value: totalCount - doneCount, color: 'outline' },
-        ]}
-      />
+      <View aria-hidden style={styles.track}>
+        <View style={[styles.fill, { width: `${(100 * doneCount) / totalCount}%` }]} />
+      </View>
     </Card>
   );
 }
+
+const useStyles = createStyleHook((colors) => ({
+  track: { borderRadius: RADII.pill, backgroundColor: createTint(colors.onInverse) },
+  fill: { height: 8, borderRadius: RADII.pill, backgroundColor: colors.highlight },
+}));

@@ -12,9 +12,10 @@ export const people = defineTranslations({
     editUser: 'Kişiyi düzenle',
     importRoster: 'Listeden aktar',
     list: {
-      searchPlaceholder: 'Ad, numara ya da telefon',
+      searchPlaceholder: 'Ad, numara, telefon',
       filter: 'Filtrele',
       status: 'Hesap durumu',
+      statusHint: 'Pasif kişiler yalnızca “Pasif” seçildiğinde listelenir.',
       pendingNotice: '{{count}} kişi hesabını etkinleştirmedi. Davet gönderin.',
       noMatchMessage: 'Yazımı kontrol edin ya da filtreleri değiştirin.',
       emptyTitle: 'Kurumunuzda henüz başka kimse yok',
@@ -104,7 +105,8 @@ export const people = defineTranslations({
       analytics: 'Sınıf analizi',
       addStudent: 'Öğrenci ekle',
       delete: 'Sınıfı sil',
-      deleteMessage: '“{{name}}” ve ders programı kalıcı olarak silinecek.',
+      deleteMessage:
+        '“{{name}}”, ders programı ve ödevleri kalıcı olarak silinecek. Eski öğrencilerinin sonuçları ve devamsızlıkları saklanır.',
       deleted: 'Sınıf silindi',
     },
     codes: {
@@ -156,7 +158,6 @@ export const people = defineTranslations({
         'Kurumun son etkin yöneticisi pasife alınamaz ve silinemez. Önce başka bir yönetici davet edin.',
       class_name_taken: 'Bu adla bir sınıf zaten var.',
       class_not_empty: 'Sınıfı silmeden önce öğrencilerini başka bir sınıfa taşıyın.',
-      class_in_use: 'Bu sınıfın ders kayıtları olduğu için silinemez. Adını değiştirebilirsiniz.',
       teacher_has_lessons: 'Çıkardığınız öğretmenin bu sınıfta dersi var. Önce ders programını değiştirin.',
       user_already_activated: 'Bu kişi hesabını zaten etkinleştirmiş.',
       user_not_activated: 'Bu kişi hesabını henüz etkinleştirmedi. Davet kodu gönderin.',
@@ -175,9 +176,10 @@ export const people = defineTranslations({
     editUser: 'Edit person',
     importRoster: 'Import roster',
     list: {
-      searchPlaceholder: 'Name, number or phone',
+      searchPlaceholder: 'Name, number, phone',
       filter: 'Filter',
       status: 'Account status',
+      statusHint: 'Deactivated people are listed only under “Deactivated”.',
       pendingNotice: '{{count}} people have not activated yet. Send invites.',
       pendingNotice_one: '{{count}} person has not activated yet. Send an invite.',
       noMatchMessage: 'Check the spelling or change the filters.',
@@ -274,7 +276,8 @@ export const people = defineTranslations({
       analytics: 'Class analysis',
       addStudent: 'Add student',
       delete: 'Delete class',
-      deleteMessage: '“{{name}}” and its schedule will be deleted permanently.',
+      deleteMessage:
+        '“{{name}}”, its schedule and its homework will be deleted permanently. Its former students keep their results and absences.',
       deleted: 'Class deleted',
     },
     codes: {
@@ -329,7 +332,6 @@ export const people = defineTranslations({
       last_admin: 'The last active admin cannot be deactivated or deleted. Invite another admin first.',
       class_name_taken: 'A class with this name already exists.',
       class_not_empty: 'Move the students to another class before deleting this one.',
-      class_in_use: 'This class has lesson records, so it cannot be deleted. You can rename it.',
       teacher_has_lessons: 'A teacher you removed has lessons in this class. Change the schedule first.',
       user_already_activated: 'This person has already activated their account.',
       user_not_activated: 'This person has not activated their account yet. Send an invite code.',

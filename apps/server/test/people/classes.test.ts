@@ -17,6 +17,20 @@ beforeEach(async () => {
   classPath = `/classes/${class8A.id}`;
 });
 
+async function createSlot(teacher: TestUser) {
+  await server.db.insert(scheduleSlots).values({
+    institutionId: institution.id,
+    classId: class8A.id,
+    teacherId: teacher.id,
+    subjectId: 'lgs_math',
+    weekday: 1,
+    hour: 1,
+    startTime: '09:00',
+    endTime: '09:40',
+    effectiveAt: server.clock.getCurrentTime(),
+  });
+}
+
 describe('reading', () => {
   test("shows a teacher the class's students and teachers", async () => {
     await institution.createStudent({ classId: class8A.id });
@@ -82,17 +96,7 @@ describe('teachers', () => {
 
   test("refuses to remove a teacher who is on the class's schedule", async () => {
     const teacher = await institution.createTeacher([class8A]);
-    await server.db.insert(scheduleSlots).values({
-      institutionId: institution.id,
-      classId: class8A.id,
-      teacherId: teacher.id,
-      subjectId: 'lgs_math',
-      weekday: 1,
-      hour: 1,
-      startTime: '09:00',
-      endTime: '09:40',
-      effectiveAt: server.clock.getCurrentTime(),
-    });
+    await createSlot(teacher);
     expect((await admin.patch(classPath, { teacherIds: [] })).body.code).toBe('teacher_has_lessons');
   });
 
@@ -144,6 +148,11 @@ describe('deleting', () => {
     await admin.post('/users/deactivate', { userIds: [student.id] });
     await admin.delete(classPath);
     expect((await admin.get('/classes')).body.items).toEqual([]);
+  });
+
+  test('deletes an empty class together with its schedule', async () => {
+    await createSlot(await institution.createTeacher([class8A]));
+    expect((await admin.delete(classPath)).status).toBe(200);
   });
 
   test("refuses another institution's admin", async () => {

@@ -32,7 +32,6 @@ export const peopleErrorStatuses = {
   last_admin: 409,
   class_name_taken: 409,
   class_not_empty: 409,
-  class_in_use: 409,
   teacher_has_lessons: 409,
   user_already_activated: 409,
   user_not_activated: 409,

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import type { UserFilter, UserSummary } from '@netrota/core/api/people';
 import { userRoutes } from '@netrota/core/api/users';
@@ -15,7 +16,8 @@ export function useUsers({
   const [debouncedSearch] = useDebounce(search.trim(), SEARCH_DELAY_MS);
   const query = { ...filter, search: debouncedSearch || undefined };
   const isFiltered = Object.values(query).some(Boolean);
-  return usePagedQuery(userRoutes.listUsers, { query }, { ...(isFiltered && TRANSIENT_QUERY_OPTIONS) });
+  const options = { placeholderData: keepPreviousData, ...(isFiltered && TRANSIENT_QUERY_OPTIONS) };
+  return usePagedQuery(userRoutes.listUsers, { query }, options);
 }
 
 export function useTeachers(): ApiQuery<typeof userRoutes.listTeachers> {

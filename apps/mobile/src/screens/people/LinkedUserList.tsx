@@ -3,12 +3,15 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UserSummary } from '@netrota/core/api/people';
+import { Avatar } from '../../components/Avatar';
 import { CardList } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
-import { UserRow } from './UserRow';
+import { useStudentCaption } from '../../hooks/useStudentCaption';
+import { joinDetails } from '../../utils/joinDetails';
+import { formatPhone } from './formatPhone';
 
 interface LinkedUserListProps {
   role: 'student' | 'parent';
@@ -29,12 +32,27 @@ export function LinkedUserList({
   onOpen,
 }: LinkedUserListProps): ReactNode {
   const { t } = useTranslation('people');
+  const formatStudentCaption = useStudentCaption();
+
+  function formatCaption(user: UserSummary): string {
+    const contact = user.phone ? formatPhone(user.phone) : user.email;
+    return joinDetails(
+      role === 'student' ? formatStudentCaption(user) : contact,
+      user.status !== 'active' && t(`statuses.${user.status}`),
+    );
+  }
+
   return (
     <CardList>
       {users.map((user) => (
         <Row key={user.id} gap="sm">
           <Column isFlexible>
-            <UserRow user={user} onPress={onOpen && (() => onOpen(user))} />
+            <ListRow
+              title={user.fullName}
+              subtitle={formatCaption(user)}
+              leading={<Avatar name={user.fullName} />}
+              onPress={onOpen && (() => onOpen(user))}
+            />
           </Column>
           <IconButton
             variant="muted"

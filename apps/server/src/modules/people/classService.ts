@@ -9,7 +9,6 @@ import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { classes, classTeachers, users } from '../../db/schema/people';
-import { ApiError } from '../../http/ApiError';
 import { getVisibleClass } from './classQueries';
 import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from './constraintErrors';
 import { assertAllUsersFound } from './userService';
@@ -102,9 +101,7 @@ export async function moveStudents(db: Database, classId: string, studentIds: st
 }
 
 export async function deleteClass(db: Database, classId: string): Promise<void> {
-  const { studentCount } = await getVisibleClass(db, classId);
-  if (studentCount > 0)
-    throw new ApiError('class_not_empty', `class ${classId} has ${studentCount} students`);
+  await getVisibleClass(db, classId);
   await db
     .update(users)
     .set({ classId: null })
@@ -112,5 +109,5 @@ export async function deleteClass(db: Database, classId: string): Promise<void> 
   await db
     .delete(classes)
     .where(eq(classes.id, classId))
-    .catch(mapConstraintErrors({ [FOREIGN_KEY_VIOLATION]: 'class_in_use' }));
+    .catch(mapConstraintErrors({ users_class_fk: 'class_not_empty' }));
 }

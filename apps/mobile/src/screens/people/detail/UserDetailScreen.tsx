@@ -85,7 +85,8 @@ export function UserDetailScreen({ route, navigation }: ScreenProps<'UserDetail'
     <Screen header={<StackHeader title={t('detail.title')} action={editButton} />}>
       <QueryView query={userQuery} skeleton={['summary', 'rows']}>
         {(user) => (
-          <ScreenScroll>
+          // A new address revokes the user's codes, so the key removes a code that is on screen.
+          <ScreenScroll key={user.email}>
             <UserCard user={user} />
             {user.status === 'deactivated' && <ReactivationSection userId={userId} />}
             {user.role === 'student' && <StudentShortcuts student={user} />}

@@ -21,7 +21,7 @@ export function StudentFields({ form }: { form: UserFormControl }): ReactNode {
   const examTrack = trackField.value ?? classes.find(({ id }) => id === classField.value)?.examTrack ?? null;
 
   function changeClass(classId: string | null): void {
-    if (classId && classId !== classField.value) trackField.onChange(null);
+    if (classId !== classField.value) trackField.onChange(classId ? null : examTrack);
     classField.onChange(classId);
   }
 

@@ -36,7 +36,7 @@ export function createNewUserValues({ classId, child }: NewUserPreset): UserForm
     isGuidance: false,
     classId: classId ?? null,
     studentNumber: '',
-    examTrack: null,
+    examTrack: classId ? null : 'LGS',
     studyField: null,
     children: child ? [child] : [],
   };

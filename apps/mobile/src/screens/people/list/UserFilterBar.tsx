@@ -50,7 +50,7 @@ export function UserFilterBar({ filter, onChange }: UserFilterBarProps): ReactNo
         title={t('list.filter')}
         footer={<Button label={t('common:done')} onPress={sheet.onClose} />}
       >
-        <Field label={t('list.status')}>
+        <Field label={t('list.status')} hint={t('list.statusHint')}>
           <ChipGroup
             isWrapping
             options={[allOption, ...USER_STATUSES.map((value) => ({ value, label: t(`statuses.${value}`) }))]}

@@ -3,6 +3,7 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTestInstitution, type TestInstitution, type TestUser } from '../support/peopleFactories';
 import { startTestServer } from '../support/testServer';
 
+const JOB_UNLOCK_TIMEOUT_MS = 10_000;
 const CODE_PATTERN = /[A-Z2-9]{5}-[A-Z2-9]{5}/;
 
 const server = await startTestServer();
@@ -20,6 +21,15 @@ afterEach(() => vi.restoreAllMocks());
 
 async function mailInvite(user: { id: string }) {
   await admin.post(`/users/${user.id}/invite-mail`);
+  await server.runDueJobs();
+}
+
+async function retryFailedJobs() {
+  // The worker records a job's outcome in the background, and a locked job cannot be rescheduled.
+  const countLockedJobs = () => server.db.$count(sql`graphile_worker.jobs`, sql`locked_at is not null`);
+  await expect.poll(countLockedJobs, { timeout: JOB_UNLOCK_TIMEOUT_MS }).toBe(0);
+  await server.db.execute(sql`
+    select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`);
   await server.runDueJobs();
 }
 
@@ -71,9 +81,7 @@ describe('invite mail', () => {
   test('retries after a mail failure', async () => {
     vi.spyOn(server.outbox.mailer, 'send').mockRejectedValueOnce(new Error('injected SMTP failure'));
     await mailInvite(parent);
-    await server.db.execute(sql`
-      select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`);
-    await server.runDueJobs();
+    await retryFailedJobs();
     expect(messages).toHaveLength(1);
   });
 

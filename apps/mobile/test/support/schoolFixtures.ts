@@ -1,9 +1,5 @@
 import { createId, STUDENT, TEACHER } from './profiles';
 
-export const SCHOOL_STUDENT_SUMMARY = { absentCount: 0, pendingHomeworkCount: 0 };
-export const SCHOOL_TEACHER_SUMMARY = { upcomingLessons: [], missingLessons: [], rejectedLessons: [] };
-export const SCHOOL_ADMIN_SUMMARY = { pendingBatchCount: 0, pendingAbsentCount: 0, missingLessonCount: 0 };
-
 export const SLOT = {
   id: createId(1),
   classId: STUDENT.classId,

@@ -2,7 +2,9 @@ import type { LessonDetail } from '@netrota/core/api/schoolLessons';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText';
 import { StackHeader } from '../../../components/headers/StackHeader';
+import { Column } from '../../../components/Layout';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
 import { SegmentedControl } from '../../../components/SegmentedControl';
@@ -61,14 +63,16 @@ export function LessonScreen({ route }: ScreenProps<'Lesson'>): ReactNode {
 
   const header = (
     <>
-      <StackHeader
-        title={data ? formatLessonTitle(data) : t('lesson.title')}
-        subtitle={joinDetails(
-          formatDate(route.params.date, 'withWeekday'),
-          data && formatHour(data.hour),
-          data && formatTimeRange(data),
-        )}
-      />
+      <Column>
+        <StackHeader title={data ? formatLessonTitle(data) : t('lesson.title')} />
+        <AppText variant="caption" align="center">
+          {joinDetails(
+            formatDate(route.params.date, 'withWeekday'),
+            data && formatHour(data.hour),
+            data && formatTimeRange(data),
+          )}
+        </AppText>
+      </Column>
       {!isFuture && (
         <SegmentedControl
           options={SEGMENTS.map((value) => ({ value, label: t(`lesson.segments.${value}`) }))}

@@ -1,14 +1,14 @@
 import { eq, sql } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { accountCodes, attemptCounters, sessions } from '../../src/db/schema/auth';
-import { createLogger } from '../../src/logger';
+import { createWorkerOptions } from '../../src/jobs/worker';
 import { issueAccountCode } from '../../src/modules/auth/accountCodes';
 import { createAuthContext } from '../../src/modules/auth/secrets';
 import { countAttempt } from '../../src/modules/auth/throttle';
 import { createTestInstitution } from '../support/peopleFactories';
 import { startTestServer } from '../support/testServer';
 
-const server = await startTestServer({ logger: createLogger('silent') });
+const server = await startTestServer();
 
 async function runCleanupAt(instant: string) {
   server.clock.setCurrentTime(instant);
@@ -44,11 +44,12 @@ test.each([
   expect(await server.db.$count(attemptCounters)).toBe(expectedCount);
 });
 
-test("stores a failed job's name instead of its error message", async () => {
+test("gives the queue a failed job's name instead of its error message", async () => {
   vi.spyOn(server.db, 'delete').mockImplementationOnce(() => {
     throw new Error('deniz@example.com was refused');
   });
-  await runCleanupAt('2027-01-08T09:00:00Z');
-  const { rows } = await server.db.execute(sql`select last_error from graphile_worker.jobs`);
-  expect(rows).toEqual([{ last_error: 'job delete_expired_tokens failed' }]);
+  const runTask = createWorkerOptions(server.dependencies).taskList.delete_expired_tokens;
+  await expect(runTask({}, { job: { attempts: 1, max_attempts: 3 } })).rejects.toMatchObject({
+    message: 'job delete_expired_tokens failed',
+  });
 });

@@ -20,7 +20,7 @@ export function isOwnInstitution(institutionId: AnyPgColumn): SQL {
 
 export function hasRole(role: UserRole): SQL {
   // A bound parameter would appear as $1 in the generated migration.
-  return sql.raw(`(select app.get_user_role()) = '${role}'`);
+  return sql.raw(`(select app.get_user_role() = '${role}')`);
 }
 
 export function isInstitutionAdmin({ institutionId }: InstitutionColumns): SQL {

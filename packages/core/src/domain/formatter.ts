@@ -19,6 +19,8 @@ const DATE_PATTERNS = {
   shortMonth: 'MMM',
 };
 
+const ENGLISH_DATE_PATTERNS = { ...DATE_PATTERNS, withWeekday: 'EEEE d MMMM' };
+
 /** Turns values into the text that users see, in the app, in notifications and in reports. */
 export interface Formatter {
   formatNet: (net: number) => string;
@@ -35,6 +37,7 @@ export interface Formatter {
 
 function createFormatter(locale: Locale): Formatter {
   const isTurkish = locale === 'tr';
+  const datePatterns = isTurkish ? DATE_PATTERNS : ENGLISH_DATE_PATTERNS;
   const netFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 2, maximumFractionDigits: 2 });
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
   const formatNet = (net: number): string => netFormat.format(net).replace('-', '−');
@@ -44,7 +47,7 @@ function createFormatter(locale: Locale): Formatter {
     formatNumber: (value) => numberFormat.format(value).replace('-', '−'),
     formatPercent: (percent) => (isTurkish ? `%${percent}` : `${percent}%`),
     formatDate: (date, style) =>
-      format(parseISO(date), DATE_PATTERNS[style], {
+      format(parseISO(date), datePatterns[style], {
         locale: isTurkish ? tr : enGB,
       }),
     formatTime: (time) => (isTurkish ? time.replace(':', '.') : time),

@@ -1,9 +1,9 @@
+import { runCommand } from '../apps/server/src/cli/runCommand';
 import { dropDatabase, getDevDatabaseName } from './database';
 import { openDevDatabase } from './devDependencies';
-import { runScript } from './runScript';
 import { seedDatabaseOnce } from './seed/seedDatabase';
 
-runScript(async () => {
+runCommand(async () => {
   await dropDatabase(getDevDatabaseName());
   const dependencies = await openDevDatabase();
   await seedDatabaseOnce(dependencies);

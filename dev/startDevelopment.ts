@@ -1,14 +1,14 @@
 import { createServer } from 'vite';
+import { runCommand } from '../apps/server/src/cli/runCommand';
 import { DEV_HOST, openDevDatabase } from './devDependencies';
 import { startDevServer } from './devServer';
 import { createPreviewConfig } from './previewConfig';
-import { runScript } from './runScript';
 import { seedDatabaseOnce } from './seed/seedDatabase';
 import { formatTestLogins } from './testLogins';
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 5173);
 
-runScript(async () => {
+runCommand(async () => {
   const dependencies = await openDevDatabase();
   await seedDatabaseOnce(dependencies);
   const server = await startDevServer(dependencies);

@@ -1,10 +1,10 @@
+import { runCommand } from '../apps/server/src/cli/runCommand';
 import { openDevDatabase } from './devDependencies';
 import { startDevServer } from './devServer';
-import { runScript } from './runScript';
 import { seedDatabaseOnce } from './seed/seedDatabase';
 import { formatTestLogins } from './testLogins';
 
-runScript(async () => {
+runCommand(async () => {
   const dependencies = await openDevDatabase();
   await seedDatabaseOnce(dependencies);
   const server = await startDevServer(dependencies);

@@ -18,6 +18,8 @@ const ANIMATION_DURATION_MS = 220;
 export interface SheetControl {
   isOpen: boolean;
   onClose: () => void;
+  /** Called after the closing animation, when it is safe to open a system picker or share sheet. */
+  onHidden?: () => void;
 }
 
 interface SheetProps extends SheetControl {
@@ -27,8 +29,6 @@ interface SheetProps extends SheetControl {
   footer?: ReactNode;
   /** Set it when `children` is a list that scrolls by itself. */
   hasOwnScroll?: boolean;
-  /** Called after the closing animation, when it is safe to open a system picker or share sheet. */
-  onHidden?: () => void;
 }
 
 function SheetPanel({ title, children, footer, hasOwnScroll, onClose }: SheetProps): ReactNode {

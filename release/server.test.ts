@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import https from 'node:https';
 import path from 'node:path';
+import { extractText } from 'unpdf';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import WebSocket from 'ws';
 import { createDatabaseOwner } from './support/databaseOwner';
@@ -61,6 +62,14 @@ test.each(['tsx', 'vitest', 'esbuild', 'react-native'])('runs without the packag
 test('serves an imported result to its student over HTTPS', async () => {
   const { data } = await server.createClient(studentToken).get(resultPath);
   expect(data.totalNet).toBe(74);
+});
+
+test('serves the result as a PDF over HTTPS', async () => {
+  const { data } = await server
+    .createClient(studentToken)
+    .get(`${resultPath}/pdf`, { responseType: 'arraybuffer' });
+  const { text } = await extractText(new Uint8Array(data), { mergePages: true });
+  expect(text).toContain('Toplam net 74,00');
 });
 
 test('does not answer plain HTTP', async () => {

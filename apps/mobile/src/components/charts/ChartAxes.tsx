@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
 import Svg, { G, Line, Text } from 'react-native-svg';
+import {
+  CHART_HEIGHT,
+  CHART_MARGINS,
+  Y_TICK_COUNT,
+  type ChartLayout,
+  type ChartPoint,
+} from '@netrota/core/domain/chartLayout';
 import { useFormatter } from '../../hooks/useFormatter';
 import { FONTS } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
-import { CHART_HEIGHT, CHART_MARGINS, Y_TICK_COUNT, type ChartLayout, type ChartPoint } from './chartLayout';
 
 export function ChartAxes({ points, layout }: { points: ChartPoint[]; layout: ChartLayout }): ReactNode {
   const { colors } = useTheme();

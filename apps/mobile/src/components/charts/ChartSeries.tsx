@@ -3,8 +3,13 @@ import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Line, LinearGradient, Path, Stop } from 'react-native-svg';
+import {
+  CHART_HEIGHT,
+  CHART_MARGINS,
+  type ChartLayout,
+  type ChartPoint,
+} from '@netrota/core/domain/chartLayout';
 import { useTheme } from '../../theme/useTheme';
-import { CHART_HEIGHT, CHART_MARGINS, type ChartLayout, type ChartPoint } from './chartLayout';
 
 const DRAW_DURATION_MS = 500;
 const MAX_DOT_COUNT = 16;

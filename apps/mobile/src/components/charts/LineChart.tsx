@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
+import { CHART_HEIGHT, createChartLayout, type ChartPoint } from '@netrota/core/domain/chartLayout';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/metrics';
 import { createStyleHook, useTheme } from '../../theme/useTheme';
 import { AppText } from '../AppText';
 import { Row } from '../Layout';
 import { ChartAxes } from './ChartAxes';
-import { CHART_HEIGHT, createChartLayout, type ChartPoint } from './chartLayout';
 import { ChartSeries } from './ChartSeries';
 
 interface LineChartProps {

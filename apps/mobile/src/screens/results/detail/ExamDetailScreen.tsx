@@ -8,6 +8,7 @@ import { ScreenScroll } from '../../../components/screen/ScreenScroll';
 import { QueryView } from '../../../components/states/QueryView';
 import { useResult } from '../../../hooks/queries/useResults';
 import type { ScreenProps } from '../../../navigation/routes';
+import { ResultShareButton } from '../../reports/ResultShareButton';
 import { ResultSummaryCard } from './ResultSummaryCard';
 import { SubjectResultSection } from './SubjectResultSection';
 
@@ -15,7 +16,17 @@ export function ExamDetailScreen({ route, navigation }: ScreenProps<'ExamDetail'
   const { t } = useTranslation('results');
   const { studentId, examId, studentName } = route.params;
   const resultQuery = useResult(studentId, examId);
-  const header = <StackHeader title={resultQuery.data?.title ?? t('detail.title')} subtitle={studentName} />;
+  const header = (
+    <StackHeader
+      title={resultQuery.data?.title ?? t('detail.title')}
+      subtitle={studentName}
+      action={
+        resultQuery.data && (
+          <ResultShareButton studentId={studentId} studentName={studentName} result={resultQuery.data} />
+        )
+      }
+    />
+  );
   return (
     <Screen header={header}>
       <QueryView query={resultQuery} skeleton={['summary', 'rows']}>

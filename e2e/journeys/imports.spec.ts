@@ -19,7 +19,7 @@ test("a publisher's net list reaches the student's analysis", async ({ phone }) 
   await phone.pressTab('Progress');
   await expect(phone.findText('94.00')).toBeVisible();
   await phone.pressTab('Strength map');
-  await expect(phone.findControl('button', /, Strong,/)).toBeVisible();
+  await expect(phone.findControl('button', /, strong,/)).toBeVisible();
 });
 
 test('a parent from an imported roster activates and sees both children', async ({ phone, backend }) => {
@@ -40,7 +40,9 @@ test('a parent from an imported roster activates and sees both children', async 
   await phone.pressButton(/^Send$/);
   await expect.poll(findInviteCode).toBeDefined();
 
-  await phone.openApp(null);
+  await phone.openApp('emptyAdmin');
+  await phone.pressButton('Open menu');
+  await phone.pressButton('Sign out');
   await phone.pressButton('Activate with your invite code');
   await phone.fillField('Invite code', findInviteCode());
   await phone.fillField('E-mail', parentEmail);

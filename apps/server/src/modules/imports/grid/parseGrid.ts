@@ -7,13 +7,14 @@ import { parseWorkbook } from './parseWorkbook';
 
 const SIGNATURE_LENGTH = 64;
 const ZIP_SIGNATURE = 'PK\x03\x04';
-// A binary workbook, or the HTML or XML table that school software saves under the .xls extension.
-const LEGACY_WORKBOOK_SIGNATURE = /^(\xD0\xCF\x11\xE0|(\xEF\xBB\xBF)?\s*<[?!a-z])/i;
+const BINARY_WORKBOOK_SIGNATURE = '\xD0\xCF\x11\xE0';
+// School software saves HTML and XML tables under the .xls extension.
+const MARKUP_SIGNATURE = /^(\xEF\xBB\xBF)?\s*<[?!a-z]/i;
 
 async function parseSheet(request: GridRequest): Promise<Omit<Grid, 'headerIndex'>> {
   const signature = Buffer.from(request.bytes.subarray(0, SIGNATURE_LENGTH)).toString('latin1');
   if (signature.startsWith('%PDF')) throw new ApiError('pdf_file', 'file is a PDF; expected .xlsx or .csv');
-  if (LEGACY_WORKBOOK_SIGNATURE.test(signature)) {
+  if (signature.startsWith(BINARY_WORKBOOK_SIGNATURE) || MARKUP_SIGNATURE.test(signature)) {
     throw new ApiError('legacy_workbook', 'file is an .xls or encrypted workbook; save it as .xlsx');
   }
   if (!signature.startsWith(ZIP_SIGNATURE))

@@ -14,7 +14,7 @@ defineTour('people', 'list and student', async (tour) => {
   await captureState('no-match');
   await pressRadio(t('people:roles.student'));
 
-  await captureQueryScreen('student', () => pressButton(/12-A · No/));
+  await captureQueryScreen('student', () => pressButton(`${t('roles.student')} · 12-A`));
   await pressButton(t('people:codes.invite.create'));
   await tour.findControl('button', t('people:codes.share')).waitFor();
   await tour.captureScreen('invite-code');

@@ -143,7 +143,7 @@ describe('student selection', () => {
     await renderScreen(server, 'StudentSelection', {});
     await pressButton(/Select all/);
     await pressButton('Move');
-    await pressControl('radio', /12-A.*2 students/);
+    await pressControl('radio', /YKS · 2 students/);
     expect(server.getRequests(classRoutes.moveStudents)).toMatchObject([
       { params: { classId: CLASS_12A.id }, body: { studentIds: [ADA.id, BERK.id] } },
     ]);

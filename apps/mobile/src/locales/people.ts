@@ -74,7 +74,7 @@ export const people = defineTranslations({
     },
     selection: {
       title: 'Öğrenci seç',
-      hint: 'Sınıfını değiştirin ya da pasife alın',
+      hint: 'Taşıyın ya da pasife alın',
       count: '{{count}} seçili',
       selectAll: 'Tümünü seç',
       move: 'Taşı',
@@ -241,7 +241,7 @@ export const people = defineTranslations({
     },
     selection: {
       title: 'Select students',
-      hint: 'Move them to a class or deactivate them',
+      hint: 'Move or deactivate them',
       count: '{{count}} selected',
       selectAll: 'Select all',
       move: 'Move',

@@ -692,8 +692,10 @@ CREATE INDEX "parent_children_student_index" ON "parent_children" USING btree ("
 CREATE INDEX "users_class_index" ON "users" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "users_name_index" ON "users" USING btree ("institution_id",full_name collate "tr-x-icu","id");--> statement-breakpoint
 CREATE INDEX "program_tasks_week_index" ON "program_tasks" USING btree ("student_id","week_start");--> statement-breakpoint
+CREATE INDEX "program_tasks_day_index" ON "program_tasks" USING btree ("student_id","day","id");--> statement-breakpoint
 CREATE INDEX "program_tasks_topic_index" ON "program_tasks" USING btree ("topic_id");--> statement-breakpoint
 CREATE INDEX "study_programs_author_index" ON "study_programs" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "task_progress_done_index" ON "task_progress" USING btree ("student_id","task_id") WHERE "task_progress"."status" = 'done';--> statement-breakpoint
 CREATE INDEX "questions_institution_index" ON "questions" USING btree ("institution_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_subject_index" ON "questions" USING btree ("institution_id","subject_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_topic_index" ON "questions" USING btree ("topic_id","institution_id","created_at","id");--> statement-breakpoint

@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { selectWeakTopicLessons } from '@netrota/core/domain/missedLessons';
 import { countQuestions } from '@netrota/core/domain/net';
 import {
   getQualifiedSubjectName,
@@ -10,6 +11,7 @@ import {
   getStudyItemName,
   type Priority,
 } from '@netrota/core/domain/priorities';
+import { useMissedLessons } from '../hooks/queries/useAnalytics';
 import { useFormatter, useLocale } from '../hooks/useFormatter';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -19,9 +21,16 @@ import { SubjectTile } from './IconTile';
 import { Column, Row } from './Layout';
 import { PressableScale } from './PressableScale';
 import { AnswerBar } from './results/AnswerBar';
+import { MissedLessonsMark } from './results/MissedLessonsMark';
 
-function PriorityRow({ studentId, priority }: { studentId: string; priority: Priority }): ReactNode {
-  const { t } = useTranslation('program');
+interface PriorityRowProps {
+  studentId: string;
+  priority: Priority;
+  missedLessonCount: number;
+}
+
+function PriorityRow({ studentId, priority, missedLessonCount }: PriorityRowProps): ReactNode {
+  const { t } = useTranslation(['program', 'analytics']);
   const { formatNet } = useFormatter();
   const locale = useLocale();
   const navigation = useNavigation();
@@ -60,6 +69,9 @@ function PriorityRow({ studentId, priority }: { studentId: string; priority: Pri
           </AppText>
           <Icon icon={ChevronRight} color="onSurfaceMuted" size={16} />
         </Row>
+        {missedLessonCount > 0 && (
+          <MissedLessonsMark label={t('analytics:missed.sentence', { count: missedLessonCount })} />
+        )}
       </Column>
     </PressableScale>
   );
@@ -73,10 +85,16 @@ export function PriorityList({
   studentId: string;
   priorities: Priority[];
 }): ReactNode {
+  const missedLessons = useMissedLessons(studentId);
   return (
     <CardList>
       {priorities.map((priority) => (
-        <PriorityRow key={getStudyItemId(priority)} studentId={studentId} priority={priority} />
+        <PriorityRow
+          key={getStudyItemId(priority)}
+          studentId={studentId}
+          priority={priority}
+          missedLessonCount={selectWeakTopicLessons(priority, missedLessons).length}
+        />
       ))}
     </CardList>
   );

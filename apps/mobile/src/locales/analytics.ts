@@ -16,6 +16,9 @@ export const analytics = defineTranslations({
       weakestTopics: 'En zayıf konular',
       quizHint: 'Sınıfa test hazırlamak için bir konuya dokunun.',
       noTopics: 'Bu denemelerde yeterli konu bilgisi yok.',
+      noExamsTitle: 'Henüz {{examType}} sonucu yok',
+      noExamsMessage:
+        'İlk deneme yayınlandığında sınıfın gelişimini ve zayıf konularını burada göreceksiniz.',
       emptyTitle: 'Bu sınıfta öğrenci yok',
       emptyMessage: 'Öğrenciler eklendiğinde sınıfın gelişimini burada göreceksiniz.',
     },
@@ -31,6 +34,42 @@ export const analytics = defineTranslations({
       completion: '{{doneCount}} / {{taskCount}} görev',
       missed: '{{count}} yapılmadı',
     },
+    relative: {
+      change: 'Kurum ortalamasına göre {{change}}',
+      shortChange: 'Ortalamaya göre {{change}}',
+      sentence: '{{student}}, {{average}}.',
+      contrastSentence: '{{student}} ama {{average}}.',
+      student: { up: 'Neti {{net}} arttı', down: 'Neti {{net}} düştü', unchanged: 'Neti değişmedi' },
+      average: {
+        up: 'ortalama {{net}} arttı',
+        down: 'ortalama {{net}} düştü',
+        unchanged: 'ortalama aynı kaldı',
+      },
+    },
+    missed: { label: '{{count}} ders eksik', sentence: 'Bu konunun işlendiği {{count}} derse katılmadı' },
+    followUp: {
+      title: 'Takip edilecek öğrenciler',
+      showAll: 'Tümü ({{count}})',
+      kinds: { decline: 'Düşüş', absences: 'Devamsızlık', program: 'Program' },
+      shortDecline: 'Ortalamaya göre geriliyor',
+      reasons: {
+        decline: 'Son {{examCount}} {{examType}} denemesinde ortalamaya göre {{net}} net geriledi',
+        absences: 'Son {{absenceDayCount}} günde {{lessonCount}} derse katılmadı',
+        program: 'Son {{taskDayCount}} günde {{dueTaskCount}} görevden {{missedTaskCount}} tanesini yapmadı',
+      },
+      empty: {
+        title: 'Takip gerektiren öğrenci yok',
+        message:
+          'Ortalamaya göre gerileyen, sık devamsızlık yapan ya da programını aksatan öğrenciler burada görünür.',
+      },
+      noMatch: { title: 'Bu nedenle takip edilen öğrenci yok', message: 'Başka bir neden seçebilirsiniz.' },
+    },
+  },
+  trInformal: {
+    relative: {
+      student: { up: 'Netin {{net}} arttı', down: 'Netin {{net}} düştü', unchanged: 'Netin değişmedi' },
+    },
+    missed: { sentence: 'Bu konunun işlendiği {{count}} derse katılmadın' },
   },
   en: {
     studentCount: '{{count}} students',
@@ -49,6 +88,8 @@ export const analytics = defineTranslations({
       weakestTopics: 'Weakest topics',
       quizHint: 'Tap a topic to build a quiz for the class.',
       noTopics: 'These exams have too little topic data.',
+      noExamsTitle: 'No {{examType}} results yet',
+      noExamsMessage: "The class's progress and weakest topics will appear here once an exam is published.",
       emptyTitle: 'This class has no students',
       emptyMessage: 'Its progress will appear here once students are added.',
     },
@@ -65,6 +106,41 @@ export const analytics = defineTranslations({
       none: 'No program',
       completion: '{{doneCount}} / {{taskCount}} tasks',
       missed: '{{count}} missed',
+    },
+    relative: {
+      change: "{{change}} against the institution's average",
+      shortChange: '{{change}} vs. the average',
+      sentence: '{{student}}, and {{average}}.',
+      contrastSentence: '{{student}}, but {{average}}.',
+      student: { up: '{{net}} nets up', down: '{{net}} nets down', unchanged: 'No change in net' },
+      average: {
+        up: 'the average rose {{net}}',
+        down: 'the average fell {{net}}',
+        unchanged: 'the average stayed the same',
+      },
+    },
+    missed: {
+      label: '{{count}} absences',
+      label_one: '{{count}} absence',
+      sentence: 'Missed {{count}} lessons on this topic',
+      sentence_one: 'Missed a lesson on this topic',
+    },
+    followUp: {
+      title: 'Students to follow up',
+      showAll: 'All ({{count}})',
+      kinds: { decline: 'Falling', absences: 'Absences', program: 'Program' },
+      shortDecline: 'Falling against the average',
+      reasons: {
+        decline: 'Fell {{net}} nets against the average over {{examCount}} {{examType}} exams',
+        absences: 'Missed {{lessonCount}} lessons in {{absenceDayCount}} days',
+        program: 'Missed {{missedTaskCount}} of {{dueTaskCount}} tasks in {{taskDayCount}} days',
+      },
+      empty: {
+        title: 'Nobody needs following up',
+        message:
+          'Students who fall against the average, are often absent or miss most of their program appear here.',
+      },
+      noMatch: { title: 'No student has this reason', message: 'Try another reason.' },
     },
   },
 });

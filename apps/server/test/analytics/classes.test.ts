@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { users } from '../../src/db/schema/people';
 import {
@@ -31,6 +31,7 @@ async function createTestClass(examTrack: 'LGS' | 'YKS' = 'LGS') {
     const examId = await createExam(institution.admin, examFields);
     for (const [index, result] of results.entries())
       await saveResult(institution.admin, examId, students[index], result);
+    return examId;
   }
 
   const getReport = async (query = 'examType=LGS', user = teacher) =>
@@ -170,6 +171,32 @@ describe("class report's students", () => {
       .set({ deactivatedAt: server.clock.getCurrentTime() })
       .where(eq(users.id, students[0].id));
     expect((await getReport()).students).toMatchObject([{ fullName: 'Berk Çelik' }]);
+  });
+});
+
+describe('app.sum_class_topics', () => {
+  async function createClassWithTopicRow(examFields = {}) {
+    const testClass = await createTestClass();
+    const topics = [{ topicId: 'lgs_math_exponents', correct: 3, wrong: 0, blank: 0 }];
+    const examId = await testClass.addExam([{ ...createCompleteResult(10), topics }], examFields);
+    const query = sql`select correct from app.sum_class_topics(${testClass.schoolClass.id}, ${sql.param([examId])})`;
+    return { ...testClass, query };
+  }
+
+  test('returns no row to a student of the class', async () => {
+    const { students, query } = await createClassWithTopicRow();
+    expect(await students[1].runSql(query)).toEqual([]);
+  });
+
+  test('returns no row to a teacher of another class', async () => {
+    const { createTeacher, query } = await createClassWithTopicRow();
+    const otherTeacher = await createTeacher([]);
+    expect(await otherTeacher.runSql(query)).toEqual([]);
+  });
+
+  test('returns no row of an unpublished exam', async () => {
+    const { teacher, query } = await createClassWithTopicRow({ published: false });
+    expect(await teacher.runSql(query)).toEqual([]);
   });
 });
 

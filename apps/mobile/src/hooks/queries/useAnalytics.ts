@@ -1,6 +1,7 @@
 import { analyticsRoutes } from '@netrota/core/api/analytics';
 import { classAnalyticsRoutes, type ClassAverages } from '@netrota/core/api/analyticsClasses';
 import type { ReportScope } from '@netrota/core/api/results';
+import type { MissedLesson } from '@netrota/core/domain/missedLessons';
 import { useApiQuery, type ApiQuery } from '../api/useApiQuery';
 import { usePagedQuery, type PagedQuery } from '../api/usePagedQuery';
 
@@ -18,6 +19,15 @@ export function useClassProgress(
   scope: ReportScope,
 ): ApiQuery<typeof classAnalyticsRoutes.getClassProgress> {
   return useApiQuery(classAnalyticsRoutes.getClassProgress, { params: { classId }, query: scope });
+}
+
+export function useFollowUps(): ApiQuery<typeof analyticsRoutes.listFollowUps> {
+  return useApiQuery(analyticsRoutes.listFollowUps);
+}
+
+/** Empty until loaded: missed lessons annotate a screen and never delay it. */
+export function useMissedLessons(studentId: string): MissedLesson[] {
+  return useApiQuery(analyticsRoutes.listMissedLessons, { params: { studentId } }).data?.items ?? [];
 }
 
 export function useStudentOverview(studentId: string): ApiQuery<typeof analyticsRoutes.getStudentOverview> {

@@ -1,5 +1,6 @@
 import { Stack } from '../../navigation/routes';
 import { ClassAnalyticsScreen } from './class/ClassAnalyticsScreen';
+import { FollowUpListScreen } from './followUp/FollowUpListScreen';
 import { StudentAbsencesScreen } from './student/StudentAbsencesScreen';
 import { StudentOverviewScreen } from './student/StudentOverviewScreen';
 
@@ -13,6 +14,7 @@ export type AnalyticsParamList = {
   ClassAnalytics: { classId: string };
   StudentOverview: StudentParams;
   StudentAbsences: StudentParams;
+  FollowUps: undefined;
 };
 
 export const analyticsScreens = (
@@ -20,5 +22,6 @@ export const analyticsScreens = (
     <Stack.Screen name="ClassAnalytics" component={ClassAnalyticsScreen} />
     <Stack.Screen name="StudentOverview" component={StudentOverviewScreen} />
     <Stack.Screen name="StudentAbsences" component={StudentAbsencesScreen} />
+    <Stack.Screen name="FollowUps" component={FollowUpListScreen} />
   </Stack.Group>
 );

@@ -13,6 +13,7 @@ import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { ChangeBadge } from '../../components/results/ChangeBadge';
+import { RelativeProgressNote } from '../../components/results/RelativeProgressNote';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../utils/joinDetails';
 
@@ -55,6 +56,7 @@ function LatestResultCard({ studentId, result }: { studentId: string; result: La
           <Sparkline values={result.recentNets} />
         </Column>
       </Row>
+      <RelativeProgressNote changes={result} />
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TopicHistoryEntry } from '@netrota/core/api/results';
+import { selectWeakTopicLessons } from '@netrota/core/domain/missedLessons';
 import { sumAnswerCounts } from '@netrota/core/domain/net';
 import { calculateSuccessPercent, getStrengthLevel } from '@netrota/core/domain/successRate';
 import { AppText } from '../../components/AppText';
@@ -12,12 +13,14 @@ import { DateTile } from '../../components/DateTile';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
+import { MissedLessonsNotice } from '../../components/results/MissedLessonsNotice';
 import { RateBadge } from '../../components/results/RateBadge';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
+import { useMissedLessons } from '../../hooks/queries/useAnalytics';
 import { useTopicHistory } from '../../hooks/queries/useResults';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
@@ -69,6 +72,7 @@ export function TopicHistoryScreen({ route, navigation }: ScreenProps<'TopicHist
   const { formatNet, formatSubject, formatTopic } = useFormatter();
   const { studentId, topic } = route.params;
   const historyQuery = useTopicHistory(studentId, topic.topicId);
+  const missedLessons = useMissedLessons(studentId);
 
   const renderEntry = (entry: TopicHistoryEntry): ReactNode => (
     <ListRow
@@ -92,6 +96,9 @@ export function TopicHistoryScreen({ route, navigation }: ScreenProps<'TopicHist
               items.length > 0 && (
                 <>
                   <HistoryChartCard entries={items} subjectId={topic.subjectId} />
+                  <MissedLessonsNotice
+                    lessons={selectWeakTopicLessons({ ...topic, ...sumAnswerCounts(items) }, missedLessons)}
+                  />
                   <SectionHeader title={t('history.byExam')} />
                 </>
               )

@@ -90,6 +90,8 @@ export const programTasks = pgTable(
   (table) => [
     unique('program_tasks_student_key').on(table.id, table.studentId, table.institutionId),
     index('program_tasks_week_index').on(table.studentId, table.weekStart),
+    // With task_progress_done_index, it counts an institution's missed tasks without reading either table.
+    index('program_tasks_day_index').on(table.studentId, table.day, table.id),
     index('program_tasks_topic_index').on(table.topicId),
     foreignKey({
       name: 'program_tasks_program_fk',
@@ -131,6 +133,9 @@ export const taskProgress = pgTable(
       columns: [table.taskId, table.studentId, table.institutionId],
       foreignColumns: [programTasks.id, programTasks.studentId, programTasks.institutionId],
     }).onDelete('cascade'),
+    index('task_progress_done_index')
+      .on(table.studentId, table.taskId)
+      .where(sql`${table.status} = 'done'`),
     check('task_progress_solved_range', isQuestionCount(table.solved)),
     allowReaders(table),
     allowCommand('all', isCurrentUser(table.studentId)),

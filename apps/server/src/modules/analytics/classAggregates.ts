@@ -1,12 +1,11 @@
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, not, sql, sum, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
 import type { NetSeries, SubjectProgress, TopicProgress } from '@netrota/core/api/results';
 import { sortBySubject } from '@netrota/core/domain/curriculum';
-import { sumAnswerCounts, type AnswerCounts } from '@netrota/core/domain/net';
+import { sumAnswerCounts } from '@netrota/core/domain/net';
 import type { Database } from '../../db/pools';
-import { topics } from '../../db/schema/curriculum';
-import { examResults, resultSubjects, resultTopics } from '../../db/schema/results';
+import { examResults, resultSubjects } from '../../db/schema/results';
 import { createNetSeries } from '../results/progressReport';
 import { isSelectedResult, selectExamIndex, type ResultSelection } from './resultSelection';
 
@@ -18,16 +17,6 @@ interface ExamAverage {
 
 function selectAverageNet(net: AnyPgColumn): SQL<number> {
   return sql`round(avg(${net}), 2)`.mapWith(Number);
-}
-
-function selectCountSums(
-  table: Record<keyof AnswerCounts, AnyPgColumn>,
-): Record<keyof AnswerCounts, SQL<number>> {
-  return {
-    correct: sql`sum(${table.correct})`.mapWith(Number),
-    wrong: sql`sum(${table.wrong})`.mapWith(Number),
-    blank: sql`sum(${table.blank})`.mapWith(Number),
-  };
 }
 
 function createClassSeries(averages: ExamAverage[]): NetSeries {
@@ -60,7 +49,9 @@ export async function listSubjectSeries(
       examIndex: selectExamIndex(resultSubjects.examId, selection),
       net: selectAverageNet(resultSubjects.net),
       questionCount: sql<number>`max(${resultSubjects.questionCount})`,
-      ...selectCountSums(resultSubjects),
+      correct: sum(resultSubjects.correct).mapWith(Number),
+      wrong: sum(resultSubjects.wrong).mapWith(Number),
+      blank: sum(resultSubjects.blank).mapWith(Number),
     })
     .from(resultSubjects)
     .where(isSelectedResult(resultSubjects, selection))
@@ -75,17 +66,16 @@ export async function listSubjectSeries(
   );
 }
 
-export function listTopicTotals(db: Database, selection: ResultSelection): Promise<TopicProgress[]> {
-  const topicName = db.select({ name: topics.name }).from(topics).where(eq(topics.id, resultTopics.topicId));
+export function listTopicTotals(db: Database, classId: string, examIds: string[]): Promise<TopicProgress[]> {
   return db
     .select({
-      topicId: resultTopics.topicId,
-      topicName: sql<string>`${topicName}`,
-      subjectId: resultTopics.subjectId,
-      averageNet: selectAverageNet(resultTopics.net),
-      ...selectCountSums(resultTopics),
+      topicId: sql<string>`topic_id`,
+      topicName: sql<string>`topic_name`,
+      subjectId: sql<string>`subject_id`,
+      correct: sql<number>`correct`,
+      wrong: sql<number>`wrong`,
+      blank: sql<number>`blank`,
+      averageNet: sql`average_net`.mapWith(Number),
     })
-    .from(resultTopics)
-    .where(isSelectedResult(resultTopics, selection))
-    .groupBy(resultTopics.topicId, resultTopics.subjectId);
+    .from(sql`app.sum_class_topics(${classId}, ${sql.param(examIds)})`);
 }

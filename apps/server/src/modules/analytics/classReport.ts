@@ -76,7 +76,7 @@ export async function getClassReport(
     exams: selection.exams,
     total: await getTotalSeries(db, selection),
     subjects: await listSubjectSeries(db, selection),
-    topics: await listTopicTotals(db, selection),
+    topics: await listTopicTotals(db, classId, listExamIds(selection)),
     institutionAverages: await listInstitutionAverages(db, selection),
     students: await listStudentPerformances(db, selection),
   };

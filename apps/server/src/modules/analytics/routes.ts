@@ -1,9 +1,13 @@
 import type { FastifyInstance } from 'fastify';
 import { analyticsRoutes } from '@netrota/core/api/analytics';
 import { classAnalyticsRoutes } from '@netrota/core/api/analyticsClasses';
+import { createSinglePage } from '../../db/pagination';
 import { registerRoute } from '../../http/registerRoute';
+import { getVisibleStudent } from '../users/getVisibleStudent';
 import { listClassAverages } from './classAverages';
 import { getClassReport } from './classReport';
+import { listFollowUps } from './followUps';
+import { listMissedLessons } from './missedLessons';
 import { getStudentOverview } from './studentOverview';
 
 export function registerAnalyticsRoutes(app: FastifyInstance): void {
@@ -17,5 +21,14 @@ export function registerAnalyticsRoutes(app: FastifyInstance): void {
 
   registerRoute(app, analyticsRoutes.getStudentOverview, (transaction, { params }) =>
     getStudentOverview(transaction, params.studentId),
+  );
+
+  registerRoute(app, analyticsRoutes.listMissedLessons, async ({ db }, { params }) => {
+    const student = await getVisibleStudent(db, params.studentId);
+    return createSinglePage(await listMissedLessons(db, student.id));
+  });
+
+  registerRoute(app, analyticsRoutes.listFollowUps, async (transaction) =>
+    createSinglePage(await listFollowUps(transaction)),
   );
 }

@@ -1,3 +1,4 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ClassReport } from '@netrota/core/api/analyticsClasses';
@@ -6,6 +7,7 @@ import { findChartSubject, ReportChart } from '../../../components/results/Repor
 import { EmptyScope } from '../../../components/results/ScopeCaption';
 import { SubjectRates } from '../../../components/results/SubjectRates';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
+import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
 import { useClassProgress } from '../../../hooks/queries/useAnalytics';
 import { WeakestTopics } from './WeakestTopics';
@@ -21,13 +23,25 @@ function findInstitutionAverage(
   return average?.net ?? null;
 }
 
+function EmptyReport({ scope: { examType, startDate, endDate } }: { scope: ReportScope }): ReactNode {
+  const { t } = useTranslation('analytics');
+  if (startDate || endDate) return <EmptyScope />;
+  return (
+    <EmptyState
+      icon={ChartLine}
+      title={t('class.noExamsTitle', { examType })}
+      message={t('class.noExamsMessage')}
+    />
+  );
+}
+
 export function ClassProgress({ classId, scope }: { classId: string; scope: ReportScope }): ReactNode {
   const { t } = useTranslation('analytics');
   const reportQuery = useClassProgress(classId, scope);
   const [selectedSubjectId, setSelectedSubjectId] = useState<string | null>(null);
 
   function renderReport(report: ClassReport): ReactNode {
-    if (report.examCount === 0) return <EmptyScope />;
+    if (report.examCount === 0) return <EmptyReport scope={scope} />;
     const subject = findChartSubject(report, selectedSubjectId);
     const subjectId = subject?.subjectId ?? null;
     return (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { StudentPerformance } from '@netrota/core/api/analyticsClasses';
 import type { ReportScope } from '@netrota/core/api/results';
 import { AppText } from '../../../components/AppText';
@@ -14,6 +15,7 @@ import { ScreenList } from '../../../components/screen/ScreenList';
 import { QueryView } from '../../../components/states/QueryView';
 import { useClassProgress } from '../../../hooks/queries/useAnalytics';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { SPACING } from '../../../theme/metrics';
 import { joinDetails } from '../../../utils/joinDetails';
 import { sortStudents, STUDENT_SORT_KEYS, type StudentSortKey } from './sortStudents';
 
@@ -49,22 +51,30 @@ export function ClassStudents({ classId, scope }: { classId: string; scope: Repo
   const [sortKey, setSortKey] = useState<StudentSortKey>('fullName');
   const sortOptions = STUDENT_SORT_KEYS.map((value) => ({ value, label: t(`students.sort.${value}`) }));
   return (
-    <QueryView query={reportQuery} skeleton={['rows']}>
-      {({ students }) => (
-        <ScreenList
-          header={
-            <>
-              <ChipGroup options={sortOptions} value={sortKey} onChange={setSortKey} />
+    <>
+      <View style={styles.sortBar}>
+        <ChipGroup options={sortOptions} value={sortKey} onChange={setSortKey} />
+      </View>
+      <QueryView query={reportQuery} skeleton={['rows']}>
+        {({ students }) => (
+          // The key returns to the top, and keeps recycled rows from staying in the old screen reader order.
+          <ScreenList
+            key={sortKey}
+            header={
               <AppText variant="caption">
                 {joinDetails(t('studentCount', { count: students.length }), t('students.legend'))}
               </AppText>
-            </>
-          }
-          items={sortStudents(students, sortKey)}
-          getKey={(student) => student.studentId}
-          renderItem={(student) => <PerformanceRow student={student} />}
-        />
-      )}
-    </QueryView>
+            }
+            items={sortStudents(students, sortKey)}
+            getKey={(student) => student.studentId}
+            renderItem={(student) => <PerformanceRow student={student} />}
+          />
+        )}
+      </QueryView>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  sortBar: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+});

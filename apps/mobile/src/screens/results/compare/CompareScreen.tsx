@@ -5,13 +5,15 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { StackHeader } from '../../../components/headers/StackHeader';
 import { Row } from '../../../components/Layout';
+import { RelativeProgressNote } from '../../../components/results/RelativeProgressNote';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
 import { QueryView } from '../../../components/states/QueryView';
-import { useComparedResults } from '../../../hooks/queries/useResults';
+import { useComparedResults, useResults } from '../../../hooks/queries/useResults';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { ScreenProps } from '../../../navigation/routes';
 import {
+  calculateOverallAverageChange,
   calculateOverallChange,
   compareSubjects,
   listComparableTotals,
@@ -19,10 +21,17 @@ import {
 } from './comparison';
 import { ComparisonTable } from './ComparisonTable';
 
-function ComparisonSummary({ results }: { results: ResultDetail[] }): ReactNode {
+function ComparisonSummary({
+  studentId,
+  results,
+}: {
+  studentId: string;
+  results: ResultDetail[];
+}): ReactNode {
   const { t } = useTranslation('results');
   const { formatSignedNet, formatSubject } = useFormatter();
   const totalChange = calculateOverallChange(listComparableTotals(results));
+  const averageChange = calculateOverallAverageChange(results, useResults(studentId).data?.items ?? []);
   const subjects = compareSubjects(results).sort(
     (left, right) => Math.abs(right.change) - Math.abs(left.change),
   );
@@ -65,6 +74,7 @@ function ComparisonSummary({ results }: { results: ResultDetail[] }): ReactNode 
         'largestLoss',
         subjects.find(({ change }) => change < 0),
       )}
+      <RelativeProgressNote changes={{ netChange: totalChange, averageChange }} />
     </Card>
   );
 }
@@ -77,7 +87,7 @@ export function CompareScreen({ route: { params } }: ScreenProps<'CompareExams'>
       <QueryView query={resultsQuery} skeleton={['summary', 'rows']}>
         {(results) => (
           <ScreenScroll>
-            <ComparisonSummary results={results} />
+            <ComparisonSummary studentId={params.studentId} results={results} />
             <ComparisonTable results={results} />
           </ScreenScroll>
         )}

@@ -1,5 +1,6 @@
 import type { ResultDetail, ResultSummary } from '@netrota/core/api/results';
 import { SUBJECTS } from '@netrota/core/domain/curriculum';
+import { roundNet } from '@netrota/core/domain/net';
 import { calculateChange } from '@netrota/core/domain/trend';
 
 export const MIN_COMPARED_EXAM_COUNT = 2;
@@ -27,6 +28,23 @@ export function calculateOverallChange(nets: (number | null)[]): number | null {
 
 export function listComparableTotals(results: ResultDetail[]): (number | null)[] {
   return results.map((result) => (result.isPartial ? null : result.totalNet));
+}
+
+/**
+ * The change of the institution's average from the first complete result of `comparedResults` to the last,
+ * or `null` if an exam between them has no average. `allResults` is the student's list, newest first.
+ */
+export function calculateOverallAverageChange(
+  comparedResults: ResultSummary[],
+  allResults: ResultSummary[],
+): number | null {
+  const history = allResults.filter(({ type, isPartial }) => type === comparedResults[0]?.type && !isPartial);
+  const isCompared = history.map(({ examId }) => comparedResults.some((result) => result.examId === examId));
+  const changes = history
+    .slice(isCompared.indexOf(true), isCompared.lastIndexOf(true))
+    .map((result) => result.averageChange);
+  if (changes.length === 0 || !changes.every((change) => change !== null)) return null;
+  return roundNet(changes.reduce((total, change) => total + change));
 }
 
 export function compareSubjects(results: ResultDetail[]): SubjectComparison[] {

@@ -7,6 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Column, Row } from '../../../components/Layout';
 import { ChangeBadge } from '../../../components/results/ChangeBadge';
+import { RelativeProgressNote } from '../../../components/results/RelativeProgressNote';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
 import { joinDetails } from '../../../utils/joinDetails';
@@ -54,6 +55,7 @@ export function ResultSummaryCard({ result }: { result: ResultDetail }): ReactNo
           </Column>
         ))}
       </Row>
+      <RelativeProgressNote changes={result} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ResultSummary } from '@netrota/core/api/results';
+import { calculateRelativeProgress } from '@netrota/core/domain/relativeProgress';
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { DateTile } from '../../../components/DateTile';
@@ -16,8 +17,9 @@ type ResultRowProps = { result: ResultSummary } & Pick<
 >;
 
 export function ResultRow({ result, ...rowProps }: ResultRowProps): ReactNode {
-  const { t } = useTranslation('results');
-  const { formatNet } = useFormatter();
+  const { t } = useTranslation(['results', 'analytics']);
+  const { formatNet, formatSignedNet } = useFormatter();
+  const progress = calculateRelativeProgress(result);
   const trailing = (
     <Column align="flex-end">
       <AppText variant="heading">{formatNet(result.totalNet)}</AppText>
@@ -35,6 +37,12 @@ export function ResultRow({ result, ...rowProps }: ResultRowProps): ReactNode {
       leading={<DateTile date={result.date} />}
       trailing={trailing}
       {...rowProps}
-    />
+    >
+      {progress && (
+        <AppText variant="caption">
+          {t('analytics:relative.shortChange', { change: formatSignedNet(progress.relativeChange) })}
+        </AppText>
+      )}
+    </ListRow>
   );
 }

@@ -12,6 +12,7 @@ import { AppText } from '../../../components/AppText';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { PressableScale } from '../../../components/PressableScale';
+import { MissedLessonsMark } from '../../../components/results/MissedLessonsMark';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useGridCellWidth } from '../../../hooks/useGridCellWidth';
 import { RADII, SPACING } from '../../../theme/metrics';
@@ -24,11 +25,12 @@ const STAGGER_DELAY_MS = 30;
 export interface StrengthCell {
   title: string;
   counts: AnswerCounts;
+  missedLessonCount?: number;
   onPress: () => void;
 }
 
-function StrengthTile({ title, counts, onPress }: StrengthCell): ReactNode {
-  const { t } = useTranslation(['results', 'common']);
+function StrengthTile({ title, counts, missedLessonCount = 0, onPress }: StrengthCell): ReactNode {
+  const { t } = useTranslation(['results', 'analytics', 'common']);
   const { colors } = useTheme();
   const { formatPercent } = useFormatter();
   const percent = calculateSuccessPercent(counts);
@@ -39,15 +41,20 @@ function StrengthTile({ title, counts, onPress }: StrengthCell): ReactNode {
     t('common:questionCount', { count: questionCount }),
     questionCount < MIN_RELIABLE_QUESTION_COUNT && t('strength.littleData'),
   );
+  const labelParts = [title, formatPercent(percent), t(`strength.levels.${level}`), detail];
+  if (missedLessonCount > 0) labelParts.push(t('analytics:missed.sentence', { count: missedLessonCount }));
   return (
     <PressableScale
-      aria-label={[title, formatPercent(percent), t(`strength.levels.${level}`), detail].join(', ')}
+      aria-label={labelParts.join(', ')}
       onPress={onPress}
       style={[styles.tile, { backgroundColor: colors[`${tone}Fill`] }]}
     >
       <AppText variant="badge" numberOfLines={3}>
         {title}
       </AppText>
+      {missedLessonCount > 0 && (
+        <MissedLessonsMark label={t('analytics:missed.label', { count: missedLessonCount })} />
+      )}
       <Column>
         <Row justify="space-between">
           <AppText variant="heading" color={tone}>

@@ -2,10 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProgressReport } from '@netrota/core/api/results';
+import { selectWeakTopicLessons } from '@netrota/core/domain/missedLessons';
 import { calculateSuccessPercent, sortBySuccessRate } from '@netrota/core/domain/successRate';
 import { Icon } from '../../../components/Icon';
 import { ScopeCaption } from '../../../components/results/ScopeCaption';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { useMissedLessons } from '../../../hooks/queries/useAnalytics';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { getSubjectAppearance } from '../../../theme/subjectAppearance';
 import { ReportView, type ReportSelection } from '../ReportView';
@@ -20,6 +22,7 @@ export function StrengthMapView({ studentId, scope, onSubjectPress }: StrengthMa
   const { t } = useTranslation('results');
   const { formatPercent, formatSubject, formatTopic } = useFormatter();
   const navigation = useNavigation();
+  const missedLessons = useMissedLessons(studentId);
 
   function renderMap(report: ProgressReport): ReactNode {
     const sections = sortBySuccessRate(report.subjects).map((subject) => {
@@ -28,6 +31,7 @@ export function StrengthMapView({ studentId, scope, onSubjectPress }: StrengthMa
       ).map((topic): StrengthCell => ({
         title: formatTopic(topic),
         counts: topic,
+        missedLessonCount: selectWeakTopicLessons(topic, missedLessons).length,
         onPress: () => navigation.navigate('TopicHistory', { studentId, topic }),
       }));
       const subjectCell = {

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { FollowUp } from '@netrota/core/api/analytics';
+import { Avatar } from '../../../components/Avatar';
+import { ListRow } from '../../../components/ListRow';
+import { ChangeBadge } from '../../../components/results/ChangeBadge';
+import { joinDetails } from '../../../utils/joinDetails';
+import { useReasonFormatter } from './useReasonFormatter';
+
+/** Declines share one short text, and the badge shows the largest. The student's overview explains each. */
+export function FollowUpRow({ followUp }: { followUp: FollowUp }): ReactNode {
+  const { t } = useTranslation('analytics');
+  const navigation = useNavigation();
+  const formatReason = useReasonFormatter();
+  const { studentId, fullName, className, reasons } = followUp;
+  const declines = reasons.filter((reason) => reason.kind === 'decline');
+  const otherReasons = reasons.filter((reason) => reason.kind !== 'decline');
+  const hasDecline = declines.length > 0;
+  return (
+    <ListRow
+      title={fullName}
+      subtitle={joinDetails(
+        className,
+        hasDecline && t('followUp.shortDecline'),
+        ...otherReasons.map(formatReason),
+      )}
+      leading={<Avatar name={fullName} />}
+      trailing={
+        hasDecline && <ChangeBadge change={Math.min(...declines.map((decline) => decline.relativeChange))} />
+      }
+      onPress={() => navigation.navigate('StudentOverview', { studentId, studentName: fullName })}
+    />
+  );
+}

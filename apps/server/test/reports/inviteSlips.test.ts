@@ -1,4 +1,6 @@
+import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { users } from '../../src/db/schema/people';
 import { createTestInstitution } from '../support/peopleFactories';
 import { readPdfPages } from '../support/readPdfPages';
 import { startTestServer } from '../support/testServer';
@@ -62,12 +64,13 @@ test('a parent of two students in the class gets one slip', async () => {
 });
 
 test.each([
-  ['an active student', {}],
-  ['a deactivated student', { ...PENDING, deactivatedAt: new Date('2027-01-01') }],
-  ['a student outside the class', { ...PENDING, classId: null }],
+  ['an active student', { activatedAt: new Date('2027-01-01') }],
+  ['a deactivated student', { deactivatedAt: new Date('2027-01-01') }],
+  ['a student outside the class', { classId: null }],
 ])('%s gets no slip', async (_, fields) => {
   const { classId, createStudent, issueSlips } = await createPendingClass();
-  await createStudent({ classId, fullName: 'Can Demir', ...fields });
+  const { id } = await createStudent({ classId, fullName: 'Can Demir', ...PENDING });
+  await server.db.update(users).set(fields).where(eq(users.id, id));
   expect(await issueSlips()).toEqual([expect.not.stringContaining('Can Demir')]);
 });
 

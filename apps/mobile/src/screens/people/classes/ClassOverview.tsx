@@ -13,6 +13,7 @@ import { IconTile } from '../../../components/IconTile';
 import { Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { ShortcutTile } from '../../../components/ShortcutTile';
+import { InviteSlipsRow } from '../../reports/InviteSlipsRow';
 import { useGradeFormatter } from './useGradeFormatter';
 
 /** A class's size, shortcuts and teachers. */
@@ -66,6 +67,7 @@ export function ClassOverview({ classDetail }: { classDetail: ClassDetail }): Re
           leading={<IconTile icon={Presentation} color="amber" />}
           onPress={() => navigation.navigate('ClassForm', { storedClass: classDetail })}
         />
+        {studentCount > 0 && <InviteSlipsRow classId={classId} className={name} />}
       </CardList>
     </>
   );

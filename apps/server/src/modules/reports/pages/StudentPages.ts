@@ -1,7 +1,7 @@
 import { FORMATTERS, type Formatter } from '@netrota/core/domain/formatter';
 import type { Pdf } from '../pdf/renderPdf';
 import { drawLetterhead } from '../pdf/shapes';
-import { drawText, joinDetails } from '../pdf/text';
+import { drawText, joinDetails, type TextOptions } from '../pdf/text';
 import { CARD_GAP, COLORS, CONTENT_WIDTH, PAGE, type Box } from '../pdf/theme';
 import type { ReportMetadata, ReportStudent } from '../queries';
 import { REPORT_TEXTS, type ReportTexts } from './texts';
@@ -9,6 +9,7 @@ import { REPORT_TEXTS, type ReportTexts } from './texts';
 const GRADIENT_HEIGHT = 170;
 const CONTENT_TOP = 114;
 const CONTENT_BOTTOM = PAGE.height - 42;
+const MAX_DETAIL_WIDTH = 165;
 const FOOTER_Y = PAGE.height - 28;
 const LEFT_EDGE = { x: PAGE.margin };
 const RIGHT_EDGE = { x: PAGE.width - PAGE.margin, align: 'right' } as const;
@@ -67,6 +68,11 @@ export class StudentPages {
     }
   }
 
+  private drawHeaderLine(text: string, detail: string, style: Pick<TextOptions, 'y' | 'variant'>): void {
+    const detailWidth = drawText(this.pdf, detail, { ...RIGHT_EDGE, y: style.y, maxWidth: MAX_DETAIL_WIDTH });
+    drawText(this.pdf, text, { ...LEFT_EDGE, ...style, maxWidth: CONTENT_WIDTH - detailWidth - CARD_GAP });
+  }
+
   private addPage(): void {
     const { pdf } = this;
     const { student, reportName, title, detail } = this.header;
@@ -76,10 +82,8 @@ export class StudentPages {
     pdf.rect(0, 0, PAGE.width, GRADIENT_HEIGHT).fill(gradient);
     drawLetterhead(pdf, this.metadata.institutionName, { ...LEFT_EDGE, y: 28 }, 390);
     drawText(pdf, reportName, { ...RIGHT_EDGE, y: 39, variant: 'heading' });
-    drawText(pdf, student.fullName, { ...LEFT_EDGE, y: 76, variant: 'title', maxWidth: 380 });
-    drawText(pdf, formatStudentDetails(student), { ...RIGHT_EDGE, y: 79, variant: 'label', maxWidth: 130 });
-    drawText(pdf, title, { ...LEFT_EDGE, y: 98, variant: 'heading', maxWidth: 310 });
-    drawText(pdf, detail, { ...RIGHT_EDGE, y: 98, maxWidth: 200 });
+    this.drawHeaderLine(student.fullName, formatStudentDetails(student), { y: 76, variant: 'title' });
+    this.drawHeaderLine(title, detail, { y: 98, variant: 'heading' });
     this.nextY = CONTENT_TOP;
   }
 }

@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import { getTurkeyDate, getTurkeyTime } from '@netrota/core/domain/dates';
 import { FORMATTERS } from '@netrota/core/domain/formatter';
 import type { InviteSlip } from '../inviteSlips';
+import { drawQrCode } from '../pdf/drawQrCode';
 import { renderPdf, type Pdf } from '../pdf/renderPdf';
 import { drawCard, drawLetterhead, drawPill } from '../pdf/shapes';
 import { drawText, joinDetails } from '../pdf/text';
@@ -17,7 +18,8 @@ const SLIP_HEIGHT = (PAGE.height - 2 * PAGE.margin) / ROW_COUNT;
 const PADDING = 16;
 const INNER_WIDTH = SLIP_WIDTH - 2 * PADDING;
 const ROLE_BADGE = { x: SLIP_WIDTH - PADDING - 46, y: 17, width: 46, height: 15 };
-const CODE_BOX = { x: PADDING, y: 78, width: INNER_WIDTH, height: 44 };
+const QR_CODE_WIDTH = 72;
+const CODE_BOX = { x: PADDING, y: 78, width: INNER_WIDTH - QR_CODE_WIDTH - 10, height: 42 };
 
 function formatExpiry({ expiresAt, locale }: InviteSlip): string {
   const { formatDate, formatTime } = FORMATTERS[locale];
@@ -33,6 +35,7 @@ function drawSlip(pdf: Pdf, institutionName: string, slip: InviteSlip): void {
     ? formatStudentDetails(student)
     : joinDetails(`${texts.student}: ${student.fullName}`, student.className);
   const line = { x: PADDING, maxWidth: INNER_WIDTH };
+  const nameLine = { x: PADDING, maxWidth: CODE_BOX.width };
   const codeLine = {
     x: CODE_BOX.x + CODE_BOX.width / 2,
     align: 'center',
@@ -48,11 +51,12 @@ function drawSlip(pdf: Pdf, institutionName: string, slip: InviteSlip): void {
     color: isStudent ? 'onSurface' : 'onInverse',
     align: 'center',
   });
-  drawText(pdf, slip.fullName, { ...line, y: 52, variant: 'figure' });
-  drawText(pdf, details, { ...line, y: 67, variant: 'caption' });
+  drawText(pdf, slip.fullName, { ...nameLine, y: 52, variant: 'figure' });
+  drawText(pdf, details, { ...nameLine, y: 67, variant: 'caption' });
   drawCard(pdf, CODE_BOX, 'highlightFill');
   drawText(pdf, texts.codeLabel, { ...codeLine, y: CODE_BOX.y + 11, variant: 'caption' });
-  drawText(pdf, slip.code, { ...codeLine, y: CODE_BOX.y + 29, variant: 'title' });
+  drawText(pdf, slip.code, { ...codeLine, y: CODE_BOX.y + 28, variant: 'code' });
+  drawQrCode(pdf, slip.activationUrl, { x: SLIP_WIDTH - PADDING - QR_CODE_WIDTH, y: 47 }, QR_CODE_WIDTH);
   texts.steps.forEach((step, index) =>
     drawText(pdf, `${index + 1}. ${step}`, { ...line, y: 134 + index * 12 }),
   );

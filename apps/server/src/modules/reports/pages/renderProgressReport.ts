@@ -1,6 +1,9 @@
-import { compact, uniq } from 'es-toolkit';
-import type { NetSeries, ProgressReport, ReportScope } from '@netrota/core/api/results';
+import { compact, isNotNil, sumBy, uniq } from 'es-toolkit';
+import type { NetSeries, ProgressReport, ReportScope, SubjectProgress } from '@netrota/core/api/results';
 import { FORMATTERS } from '@netrota/core/domain/formatter';
+import { countQuestions } from '@netrota/core/domain/net';
+import { calculatePercent } from '@netrota/core/domain/successRate';
+import { calculateAverageNet } from '@netrota/core/domain/trend';
 import type { ProgressHandout } from '../handouts';
 import { renderPdf } from '../pdf/renderPdf';
 import { drawCard } from '../pdf/shapes';
@@ -10,29 +13,54 @@ import { drawNetChart } from './netChart';
 import { drawPrioritiesAndAbsences } from './prioritiesAndAbsences';
 import { StudentPages } from './StudentPages';
 import { drawSubjectProgress } from './subjectProgress';
-import { drawSummary } from './summary';
+import { drawSummary, type Figure } from './summary';
 import { REPORT_TEXTS } from './texts';
 
 const EMPTY_CARD_HEIGHT = 70;
 
-/** `subjectName` is `null` for the total net. */
+function listFigures(
+  { texts, formatter }: StudentPages,
+  { points }: NetSeries,
+  subjects: SubjectProgress[],
+): Figure[] {
+  const nets = points.map((point) => point.net);
+  const classNets = points.map((point) => point.classAverageNet);
+  const questionCount = sumBy(subjects, countQuestions);
+  const correctCount = sumBy(subjects, (subject) => subject.correct);
+  const createNetFigure = (label: string, net?: number | null): Figure | null =>
+    typeof net === 'number' ? { label, value: formatter.formatNet(net) } : null;
+  const rangeFigures = [
+    createNetFigure(texts.firstNet, nets.at(0)),
+    createNetFigure(texts.lastNet, nets.at(-1)),
+    createNetFigure(texts.highestNet, Math.max(...nets)),
+  ];
+  return compact([
+    ...(nets.length > 1 ? rangeFigures : []),
+    { label: texts.questionCount, value: formatter.formatNumber(questionCount) },
+    {
+      label: texts.successRate,
+      value: formatter.formatPercent(calculatePercent(correctCount, questionCount)),
+    },
+    // Only an average over the same exams is comparable with the student's.
+    classNets.every(isNotNil) && createNetFigure(texts.classAverage, calculateAverageNet(classNets)),
+  ]);
+}
+
+/** Draws the summary and the chart of `subject`, or of the total net without one. */
 function drawSeries(
   pages: StudentPages,
-  exams: ProgressReport['exams'],
-  { points, averageNet, trend }: NetSeries,
-  subjectName: string | null,
+  { exams, total, subjects }: ProgressReport,
+  subject?: SubjectProgress,
 ): void {
   const { texts, formatter } = pages;
-  const [firstPoint] = points;
-  const lastPoint = points.at(-1);
-  if (!firstPoint || !lastPoint || averageNet === null) return;
+  const series = subject ?? total;
+  const { points, averageNet, trend } = series;
+  if (averageNet === null) return;
+  const subjectName = subject && formatter.formatSubject(subject.subjectId);
   const maxNet = Math.max(...points.map((point) => point.questionCount));
   const badge = trend === null ? null : { value: formatter.formatSignedNet(trend), label: texts.perExam };
-  drawSummary(pages, { label: joinDetails(texts.averageNet, subjectName), net: averageNet, maxNet, badge }, [
-    { label: texts.firstNet, value: formatter.formatNet(firstPoint.net) },
-    { label: texts.lastNet, value: formatter.formatNet(lastPoint.net) },
-    { label: texts.highestNet, value: formatter.formatNet(Math.max(...points.map((point) => point.net))) },
-  ]);
+  const keyNet = { label: joinDetails(texts.averageNet, subjectName), net: averageNet, maxNet, badge };
+  drawSummary(pages, keyNet, listFigures(pages, series, subject ? [subject] : subjects));
   const chartPoints = points.flatMap(({ examIndex, net, classAverageNet }) => {
     const exam = exams[examIndex];
     if (!exam) return [];
@@ -42,11 +70,10 @@ function drawSeries(
   drawNetChart(pages, subjectName ?? texts.totalNet, chartPoints, maxNet);
 }
 
-function drawOverview(pages: StudentPages, { exams, total, subjects }: ProgressReport): void {
-  if (total.points.length > 0) return drawSeries(pages, exams, total, null);
+function drawOverview(pages: StudentPages, progress: ProgressReport): void {
+  if (progress.total.points.length > 0) return drawSeries(pages, progress);
   // Partial results have no total series, so the chart shows a subject, as it does in the app.
-  const [subject] = subjects;
-  if (subject) return drawSeries(pages, exams, subject, pages.formatter.formatSubject(subject.subjectId));
+  if (progress.examCount > 0) return drawSeries(pages, progress, progress.subjects[0]);
   const box = pages.allocateBox(EMPTY_CARD_HEIGHT);
   const center = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   drawCard(pages.pdf, box);

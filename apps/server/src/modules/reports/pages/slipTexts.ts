@@ -5,8 +5,8 @@ const TURKISH_TEXTS = {
   codeLabel: 'Davet kodunuz',
   steps: [
     'Netrota uygulamasını telefonunuza yükleyin.',
-    '“İlk kez mi giriyorsunuz?” kartına dokunun.',
-    'Kodu yazın ve kendinize bir şifre belirleyin.',
+    'Karekodu okutun ya da kodu uygulamaya yazın.',
+    'Kendinize bir şifre belirleyin.',
   ],
   warning: 'Kodu kimseyle paylaşmayın.',
   expiry: 'Son kullanım',
@@ -19,8 +19,8 @@ export const SLIP_TEXTS = {
     codeLabel: 'Davet kodun',
     steps: [
       'Netrota uygulamasını telefonuna yükle.',
-      '“İlk kez mi giriyorsunuz?” kartına dokun.',
-      'Kodu yaz ve kendine bir şifre belirle.',
+      'Karekodu okut ya da kodu uygulamaya yaz.',
+      'Kendine bir şifre belirle.',
     ],
     warning: 'Kodu kimseyle paylaşma.',
   },
@@ -31,8 +31,8 @@ export const SLIP_TEXTS = {
     codeLabel: 'Your invite code',
     steps: [
       'Install the Netrota app on your phone.',
-      'Tap “First time here?”.',
-      'Enter the code and choose a password.',
+      'Scan the QR code, or enter the code in the app.',
+      'Choose a password.',
     ],
     warning: 'Do not share the code.',
     expiry: 'Expires',

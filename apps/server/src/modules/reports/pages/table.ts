@@ -4,7 +4,7 @@ import { drawText } from '../pdf/text';
 import { CARD_PADDING, type Point } from '../pdf/theme';
 import type { StudentPages } from './StudentPages';
 
-const ROW_HEIGHT = 19;
+const ROW_HEIGHT = 18;
 
 interface NumberColumn<Row> {
   label: string;

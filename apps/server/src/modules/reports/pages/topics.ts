@@ -20,7 +20,7 @@ import { CARD_PADDING, COLORS, CONTENT_WIDTH, type Point } from '../pdf/theme';
 import type { StudentPages } from './StudentPages';
 import { fillTopicColumns, type TopicRow } from './topicColumns';
 
-const ROW_HEIGHT = 14;
+const ROW_HEIGHT = 13.2;
 const MIN_ROW_COUNT = 4;
 const COLUMN_GAP = 20;
 const COLUMN_WIDTH = (CONTENT_WIDTH - 2 * CARD_PADDING - COLUMN_GAP) / 2;

@@ -16,7 +16,7 @@ const LEGEND_SYMBOL_WIDTH = 12;
 const ANSWER_FILLS = { correct: 'successBar', wrong: 'errorFill', blank: 'divider' } as const;
 const STRENGTH_MARKS = {
   weak: { tone: 'error', path: 'M0 -2.4 L2.6 2.2 L-2.6 2.2 Z' },
-  medium: { tone: 'warning', path: 'M-2.4 0 H2.4' },
+  medium: { tone: 'warning', path: 'M-2.1 0 A2.1 2.1 0 0 0 2.1 0 A2.1 2.1 0 0 0 -2.1 0' },
   strong: { tone: 'success', path: 'M-2.6 0.2 L-0.8 2 L2.6 -2' },
 } as const;
 

@@ -25,6 +25,7 @@ export const FONT_WEIGHTS = ['Medium', 'SemiBold', 'Bold', 'ExtraBold'] as const
 export const TEXT_VARIANTS = {
   display: { weight: 'ExtraBold', size: 32, color: 'onInverse' },
   title: { weight: 'Bold', size: 21, color: 'onSurface' },
+  code: { weight: 'Bold', size: 17, color: 'onSurface' },
   figure: { weight: 'Bold', size: 14, color: 'onSurface' },
   heading: { weight: 'Bold', size: 11, color: 'onSurface' },
   value: { weight: 'Bold', size: 10, color: 'onSurface' },

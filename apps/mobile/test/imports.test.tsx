@@ -4,7 +4,7 @@ import { rosterImportRoutes } from '@netrota/core/api/importRoster';
 import { resultImportRoutes } from '@netrota/core/api/imports';
 import { createInMemoryServer } from './support/inMemoryServer';
 import { ADMIN, createId } from './support/profiles';
-import { pressButton, pressControl, renderScreen } from './support/renderApp';
+import { fillField, pressButton, pressControl, renderScreen } from './support/renderApp';
 import { createPage } from './support/resultFixtures';
 
 const { importResults } = resultImportRoutes;
@@ -79,6 +79,16 @@ async function openPreview(outcome = {}) {
 test('asks for the exam when none is given', async () => {
   await renderScreen(createServer(), 'ResultImport', {});
   await pressButton(/Exam 1/);
+  expect(await screen.findByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
+});
+
+test('continues to the file step after a new exam is saved', async () => {
+  const server = createServer();
+  server.setResponse(examRoutes.createExam, { id: EXAM.id });
+  await renderScreen(server, 'ResultImport', {});
+  await pressButton('Add exam');
+  await fillField('Title', 'Exam 1');
+  await pressButton('Save');
   expect(await screen.findByRole('button', { name: 'Choose file' })).toBeOnTheScreen();
 });
 

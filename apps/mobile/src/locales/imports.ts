@@ -218,7 +218,7 @@ export const imports = defineTranslations({
       imported: '{{count}} results imported',
       imported_one: '{{count}} result imported',
       draftNote: 'Students and parents see nothing until you publish.',
-      publishedNote: 'The exam is published: students and parents see this at once.',
+      publishedNote: 'Published: students and parents see this at once.',
     },
     roster: {
       title: 'Import roster',

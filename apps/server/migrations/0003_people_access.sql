@@ -108,7 +108,10 @@ BEGIN
   SELECT users.id, users.full_name
   FROM public.class_teachers JOIN public.users ON users.id = class_teachers.teacher_id
   WHERE class_teachers.class_id = requested_class_id AND users.deactivated_at IS NULL
-    AND app.get_user_role() IN ('teacher', 'admin') AND class_teachers.institution_id = app.get_institution_id();
+    AND class_teachers.institution_id = app.get_institution_id()
+    AND (app.get_user_role() = 'admin' OR EXISTS (
+      SELECT FROM public.class_teachers AS own
+      WHERE own.class_id = requested_class_id AND own.teacher_id = app.get_user_id()));
 END $$;
 
 GRANT SELECT, INSERT, UPDATE (status, invited_at) ON invites TO app_user;

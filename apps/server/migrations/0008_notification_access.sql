@@ -2,12 +2,22 @@ GRANT SELECT, DELETE, UPDATE (read) ON notifications TO app_user;
 GRANT SELECT ON notification_deliveries TO app_user;
 GRANT SELECT, INSERT, DELETE ON announcements TO app_user;
 
--- A job has no claims and may notify any active user. Staff may notify their institution, and other users its staff.
-CREATE FUNCTION app.can_notify(recipient public.users) RETURNS boolean LANGUAGE sql STABLE
+-- The current and former students of the user's classes, and their parents. It is empty unless the user is a teacher.
+CREATE FUNCTION app.get_taught_family_ids() RETURNS uuid[] LANGUAGE sql STABLE
+  RETURN ARRAY(
+    SELECT unnest(ARRAY[student_id, coalesce(parent_id, student_id)])
+    FROM public.class_teachers
+    JOIN public.class_enrollments USING (class_id)
+    LEFT JOIN public.parent_children USING (student_id)
+    WHERE teacher_id = app.get_user_id());
+
+-- A job has no claims and may notify any active user. An admin may notify the institution, and a teacher
+-- taught_family_ids, which is a parameter so that a statement computes it once.
+CREATE FUNCTION app.can_notify(recipient public.users, taught_family_ids uuid[]) RETURNS boolean LANGUAGE sql STABLE
   RETURN (recipient).deactivated_at IS NULL AND (
     app.get_user_id() IS NULL
-    OR ((recipient).institution_id = app.get_institution_id()
-      AND (app.get_user_role() IN ('teacher', 'admin') OR (recipient).role IN ('teacher', 'admin'))));
+    OR (app.get_user_role() = 'admin' AND (recipient).institution_id = app.get_institution_id())
+    OR (recipient).id = ANY (taught_family_ids));
 
 -- Each of user_ids, and each of their parents. subject_id is the element of user_ids that the row belongs to.
 CREATE FUNCTION app.list_notification_recipients(user_ids uuid[])
@@ -19,7 +29,9 @@ LANGUAGE sql STABLE SECURITY DEFINER SET search_path = pg_catalog, pg_temp AS $$
     SELECT subject.id UNION ALL SELECT parent_id FROM public.parent_children WHERE student_id = subject.id
   ) AS family (user_id)
   JOIN public.users AS recipient ON recipient.id = family.user_id
-  WHERE subject.id = ANY (user_ids) AND app.can_notify(subject) AND app.can_notify(recipient)
+  WHERE subject.id = ANY (user_ids)
+    AND app.can_notify(subject, (SELECT app.get_taught_family_ids()))
+    AND app.can_notify(recipient, (SELECT app.get_taught_family_ids()))
 $$;
 
 -- Returns the ids of the new rows: a repeated deduplication key creates none.
@@ -32,7 +44,7 @@ RETURNS SETOF uuid LANGUAGE sql SECURITY DEFINER SET search_path = pg_catalog, p
     kind, target, deduplication_key, create_notifications.created_at
   FROM json_to_recordset(messages) AS message ("recipientId" uuid, "studentId" uuid, title text, body text)
   JOIN public.users AS recipient ON recipient.id = message."recipientId"
-  WHERE app.can_notify(recipient)
+  WHERE app.can_notify(recipient, (SELECT app.get_taught_family_ids()))
   ON CONFLICT DO NOTHING
   RETURNING id
 $$;

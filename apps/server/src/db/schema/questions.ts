@@ -58,10 +58,9 @@ export const questions = pgTable(
       'questions_correct_index',
       sql`${table.correctIndex} between 0 and cardinality(${table.options}) - 1`,
     ),
-    // The planner expects hasRole to pass 0.5% of the rows, and would sort the bank instead of reading an index.
     allowCommand(
       'select',
-      sql`(select app.get_user_role() = 'teacher') and ${isOwnInstitution(table.institutionId)}`,
+      sql`${hasRole('teacher')} and ${isOwnInstitution(table.institutionId)}`,
     ),
     // The policies of topics hide those of other institutions, which the foreign key would accept.
     allowCommand(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { EXAM_TRACKS, LOCALES, STUDY_FIELDS } from '../domain/curriculum';
 import { USER_ROLES } from '../domain/users';
 import { defineRoute } from './route';
-import { createTextSchema, emailSchema } from './schemas';
+import { createTextSchema, emailSchema, storableStringSchema } from './schemas';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
@@ -17,8 +17,8 @@ export const authErrorStatuses = {
   too_many_attempts: 429,
 } as const;
 
-export const passwordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
-export const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+export const passwordSchema = storableStringSchema.min(1).max(MAX_PASSWORD_LENGTH);
+export const newPasswordSchema = storableStringSchema.min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const accountCodeSchema = createTextSchema(40);
 
 const studentProfileSchema = z.object({
@@ -51,7 +51,7 @@ export type TokenPair = z.output<typeof tokenPairSchema>;
 export const sessionSchema = tokenPairSchema.extend({ user: profileSchema });
 export type Session = z.output<typeof sessionSchema>;
 
-const refreshTokenBodySchema = z.object({ refreshToken: z.string().min(1).max(200) });
+const refreshTokenBodySchema = z.object({ refreshToken: storableStringSchema.min(1).max(200) });
 
 export const authRoutes = {
   login: defineRoute({

@@ -6,7 +6,13 @@ import { MAX_SOCKET_MESSAGE_BYTES } from './sockets';
 
 export const coachErrorStatuses = {} as const;
 
-const weakTopicSchema = z.object({ name: z.string(), rate: z.number().describe('From 0 to 1') });
+const MAX_SENT_TOPIC_COUNT = 100;
+const MAX_TOPIC_NAME_LENGTH = 200;
+
+const weakTopicSchema = z.object({
+  name: z.string().max(MAX_TOPIC_NAME_LENGTH),
+  rate: z.number().describe('From 0 to 1'),
+});
 export type WeakTopic = z.output<typeof weakTopicSchema>;
 
 /** The question's length is checked separately, because it has its own error code. */
@@ -14,7 +20,7 @@ export const coachQuestionSchema = z.object({
   type: z.literal('ask'),
   text: createTextSchema(MAX_SOCKET_MESSAGE_BYTES),
   track: z.enum(EXAM_TRACKS).nullable(),
-  weakTopics: z.array(weakTopicSchema),
+  weakTopics: z.array(weakTopicSchema).max(MAX_SENT_TOPIC_COUNT),
 });
 export type CoachQuestion = z.output<typeof coachQuestionSchema>;
 

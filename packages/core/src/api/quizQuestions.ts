@@ -30,7 +30,7 @@ export const questionFieldsSchema = z
       .min(MIN_OPTION_COUNT)
       .max(MAX_OPTION_COUNT)
       .refine((options) => hasUniqueValues(options.filter(Boolean)), createRuleOptions('duplicate_value')),
-    correctIndex: z.int().min(0),
+    correctIndex: z.int32().min(0),
   })
   .refine(
     ({ options, correctIndex }) => correctIndex < options.length,

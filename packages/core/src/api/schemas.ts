@@ -5,6 +5,9 @@ export const MAX_NAME_LENGTH = 100;
 export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const MAX_EMAIL_LENGTH = 254;
 const MAX_CODE_LENGTH = 100;
+/** Fits nanoseconds and an offset. */
+const MAX_INSTANT_LENGTH = 35;
+const MAX_CURSOR_LENGTH = 15;
 const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 200;
 
@@ -19,14 +22,14 @@ export function createRuleOptions(
   return { params: { code }, path };
 }
 
-/** Trimmed text. PostgreSQL cannot store the NUL character. */
+/** PostgreSQL can store neither the NUL character nor a lone surrogate. */
+export const storableStringSchema = z
+  .string()
+  .refine((text) => !/[\0\ud800-\udfff]/u.test(text), createRuleOptions('invalid_character'));
+
+/** Trimmed text. */
 export function createTextSchema(maxLength: number, minLength = 1): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(minLength)
-    .max(maxLength)
-    .refine((text) => !text.includes('\0'), createRuleOptions('invalid_character'));
+  return storableStringSchema.trim().min(minLength).max(maxLength);
 }
 
 export function hasUniqueValues(values: readonly unknown[]): boolean {
@@ -37,8 +40,8 @@ export const idSchema = z.uuid().toLowerCase();
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
 export const emailSchema = z.string().trim().toLowerCase().min(1).max(MAX_EMAIL_LENGTH).check(z.email());
 export const dateSchema = z.iso.date().regex(/^20/);
-export const timeSchema = z.iso.time({ precision: -1 });
-export const instantSchema = z.iso.datetime({ offset: true }).regex(/^20/);
+export const timeSchema = z.iso.time({ precision: -1 }).max('HH:mm'.length);
+export const instantSchema = z.iso.datetime({ offset: true }).max(MAX_INSTANT_LENGTH).regex(/^20/);
 export const subjectIdSchema = z
   .string()
   .max(MAX_CODE_LENGTH)
@@ -52,10 +55,7 @@ export const clientIdSchema = idSchema.optional();
 export const createdSchema = z.object({ id: z.string() });
 
 export const pageQuerySchema = z.object({
-  cursor: z
-    .string()
-    .regex(/^\d{1,15}$/)
-    .optional(),
+  cursor: z.string().max(MAX_CURSOR_LENGTH).regex(/^\d+$/).optional(),
   limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 export type PageQuery = z.output<typeof pageQuerySchema>;

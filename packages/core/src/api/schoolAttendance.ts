@@ -30,7 +30,7 @@ function createEntriesSchema<Entry extends z.ZodType<{ studentId: string }>>(
 }
 
 const batchParamsSchema = z.object({ batchId: idSchema });
-const versionSchema = z.object({ version: z.int() });
+const versionSchema = z.object({ version: z.int32().min(0) });
 
 const batchVersionSchema = versionSchema.extend({ id: idSchema });
 export type BatchVersion = z.output<typeof batchVersionSchema>;

@@ -14,7 +14,7 @@ export async function startDevServer(dependencies: DevDependencies, port = DEV_A
   const app = await buildApp(dependencies);
   registerPublicRoute(app, listSentMessagesRoute, () => Promise.resolve(dependencies.outbox.messages));
   const url = await app.listen({ host: DEV_HOST, port });
-  const worker = await startWorker(dependencies);
+  const worker = startWorker(dependencies);
   return {
     url,
     close: async () => {

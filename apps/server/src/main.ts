@@ -24,7 +24,7 @@ runCommand(async () => {
   const { logger, pools } = dependencies;
   await assertDatabaseMigrated(pools);
   const app = await buildApp(dependencies, createAppOptions(config));
-  const worker = await startWorker(dependencies);
+  const worker = startWorker(dependencies);
 
   // Runs on a termination signal, an uncaught exception or an unhandled rejection.
   closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger }, async ({ err, signal }) => {

@@ -3,7 +3,6 @@ import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { createTestInstitution, type TestInstitution, type TestUser } from '../support/peopleFactories';
 import { startTestServer } from '../support/testServer';
 
-const JOB_UNLOCK_TIMEOUT_MS = 10_000;
 const CODE_PATTERN = /[A-Z2-9]{5}-[A-Z2-9]{5}/;
 
 const server = await startTestServer();
@@ -25,9 +24,6 @@ async function mailInvite(user: { id: string }) {
 }
 
 async function retryFailedJobs() {
-  // The worker records a job's outcome in the background, and a locked job cannot be rescheduled.
-  const countLockedJobs = () => server.db.$count(sql`graphile_worker.jobs`, sql`locked_at is not null`);
-  await expect.poll(countLockedJobs, { timeout: JOB_UNLOCK_TIMEOUT_MS }).toBe(0);
   await server.db.execute(sql`
     select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`);
   await server.runDueJobs();

@@ -9,6 +9,8 @@ defineTour('analytics', 'class', async (tour) => {
   await tour.findText(/^AYT$/).evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureState('classes-yks');
   await captureQueryScreen('class-progress', () => pressButton('8-A'));
+  await tour.findText(t('results:progress.weakestFirst')).evaluate((element) => element.scrollIntoView());
+  await captureState('class-subjects');
   await pressRadio(/Matematik|Mathematics/);
   await captureState('class-subject');
   await pressTab(t('analytics:class.segments.programs'));

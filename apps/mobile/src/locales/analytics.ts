@@ -36,7 +36,7 @@ export const analytics = defineTranslations({
     },
     relative: {
       change: 'Kurum ortalamasına göre {{change}}',
-      shortChange: 'Ortalamaya göre {{change}}',
+      shortChange: 'Ort. göre {{change}}',
       sentence: '{{student}}, {{average}}.',
       contrastSentence: '{{student}} ama {{average}}.',
       student: { up: 'Neti {{net}} arttı', down: 'Neti {{net}} düştü', unchanged: 'Neti değişmedi' },
@@ -109,7 +109,7 @@ export const analytics = defineTranslations({
     },
     relative: {
       change: "{{change}} against the institution's average",
-      shortChange: '{{change}} vs. the average',
+      shortChange: '{{change}} vs. avg.',
       sentence: '{{student}}, and {{average}}.',
       contrastSentence: '{{student}}, but {{average}}.',
       student: { up: '{{net}} nets up', down: '{{net}} nets down', unchanged: 'No change in net' },

@@ -151,6 +151,14 @@ describe("class report's students", () => {
     expect((await getReport('examType=LGS&lastExamCount=1')).students[0].netChange).toBe(2);
   });
 
+  test('have no change when all of their results are before the scope', async () => {
+    const { addExam, getReport } = await createTestClass();
+    await addExam([createCompleteResult(10), createCompleteResult(10)]);
+    await addExam([createCompleteResult(10), createCompleteResult(12)]);
+    await addExam([createCompleteResult(10)]);
+    expect((await getReport('examType=LGS&lastExamCount=1')).students[1].netChange).toBeNull();
+  });
+
   test('have no average without a result', async () => {
     const { getReport } = await createTestClass();
     expect((await getReport()).students[0]).toMatchObject({ examCount: 0, averageNet: null });

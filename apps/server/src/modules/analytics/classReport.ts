@@ -1,45 +1,54 @@
 import { and, gte, isNull, sql } from 'drizzle-orm';
 import type { ClassReport, StudentPerformance } from '@netrota/core/api/analyticsClasses';
 import type { ReportScope } from '@netrota/core/api/results';
-import { MIN_AVERAGE_RESULT_COUNT } from '@netrota/core/domain/trend';
+import { calculateChange, MIN_AVERAGE_RESULT_COUNT } from '@netrota/core/domain/trend';
 import { equalsAny } from '../../db/expressions';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { examAverages } from '../../db/schema/exams';
-import { resultSummaries } from '../../db/schema/resultSummaries';
+import { examResults } from '../../db/schema/results';
 import { getVisibleClass } from '../people/classQueries';
 import { getTotalSeries, listSubjectSeries, listTopicTotals } from './classAggregates';
 import {
   createResultSelection,
-  isSelectedResult,
   listExamIds,
   listRosterStudents,
   selectExamIndex,
   type ResultSelection,
 } from './resultSelection';
 
-const EMPTY_PERFORMANCE = { examCount: 0, averageNet: null, netChange: null };
-
 async function listStudentPerformances(
   db: Database,
   selection: ResultSelection,
 ): Promise<StudentPerformance[]> {
-  const performances = await db
+  const { students, historyExamIds } = selection;
+  const studentIds = students.map((student) => student.studentId);
+  const isInScope = equalsAny(examResults.examId, listExamIds(selection));
+  const aggregates = await db
     .select({
-      studentId: resultSummaries.studentId,
-      examCount: sql<number>`count(*)::int`,
-      averageNet: sql<number | null>`round(avg(total_net) filter (where not is_partial), 2)::float8`,
-      netChange: sql<number | null>`
-        (array_agg(net_change::float8 order by date desc, created_at desc) filter (where not is_partial))[1]`,
+      studentId: examResults.studentId,
+      examCount: sql`count(*) filter (where ${isInScope})`.mapWith(Number),
+      averageNet: sql<number | null>`
+        round(avg(total_net) filter (where ${isInScope} and not is_partial), 2)::float8`,
+      newestNets: sql<number[] | null>`
+        array_agg(total_net::float8 order by array_position(${sql.param(historyExamIds)}::uuid[], exam_id))
+          filter (where not is_partial)`,
     })
-    .from(resultSummaries)
-    .where(isSelectedResult(resultSummaries, selection))
-    .groupBy(resultSummaries.studentId);
-  const performancesByStudentId = new Map(performances.map((row) => [row.studentId, row]));
-  return selection.students.map((student) => ({
-    ...student,
-    ...(performancesByStudentId.get(student.studentId) ?? EMPTY_PERFORMANCE),
-  }));
+    .from(examResults)
+    .where(and(equalsAny(examResults.studentId, studentIds), equalsAny(examResults.examId, historyExamIds)))
+    .groupBy(examResults.studentId);
+  const aggregatesByStudentId = new Map(aggregates.map((row) => [row.studentId, row]));
+  return students.map((student) => {
+    const {
+      examCount = 0,
+      averageNet = null,
+      newestNets,
+    } = aggregatesByStudentId.get(student.studentId) ?? {};
+    const [lastNet = null, previousNet = null] = newestNets ?? [];
+    // Without an average, the last complete result is earlier than the scope.
+    const netChange = averageNet === null ? null : calculateChange(lastNet, previousNet);
+    return { ...student, examCount, averageNet, netChange };
+  });
 }
 
 function listInstitutionAverages(

@@ -1,4 +1,4 @@
-import { and, desc, eq, exists, gte, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { ProgressReport, ReportScope } from '@netrota/core/api/results';
 import { collateTurkish, equalsAny } from '../../db/expressions';
@@ -17,6 +17,8 @@ export interface RosterStudent {
 export interface ResultSelection {
   students: RosterStudent[];
   exams: ProgressReport['exams'];
+  /** The ids of `exams` and of the earlier exams of their type, newest first. */
+  historyExamIds: string[];
 }
 
 export function listRosterStudents(db: Database, classId: string): Promise<RosterStudent[]> {
@@ -38,7 +40,7 @@ export async function createResultSelection(
     .select({ examId: examResults.examId })
     .from(examResults)
     .where(and(eq(examResults.examId, exams.id), equalsAny(examResults.studentId, studentIds)));
-  const newestExams = await db
+  const historyExams = await db
     .select({ examId: exams.id, title: exams.title, date: exams.date })
     .from(exams)
     .where(
@@ -46,13 +48,15 @@ export async function createResultSelection(
         eq(exams.institutionId, user.institutionId),
         eq(exams.type, examType),
         exams.published,
-        startDate ? gte(exams.date, startDate) : undefined,
         endDate ? lte(exams.date, endDate) : undefined,
         exists(studentResults),
       ),
     )
     .orderBy(desc(exams.date), desc(exams.createdAt));
-  return { students, exams: newestExams.slice(0, lastExamCount).reverse() };
+  const scopedExams = historyExams
+    .filter((exam) => !startDate || exam.date >= startDate)
+    .slice(0, lastExamCount);
+  return { students, exams: scopedExams.reverse(), historyExamIds: historyExams.map((exam) => exam.examId) };
 }
 
 export function listExamIds(selection: ResultSelection): string[] {

@@ -72,7 +72,9 @@ export function ClassAnalyticsScreen({ route }: ScreenProps<'ClassAnalytics'>): 
   );
   return (
     <Screen header={header}>
-      {segment === 'progress' && <ClassProgress classId={classId} scope={scope} />}
+      {segment === 'progress' && (
+        <ClassProgress classId={classId} className={schoolClass.name} scope={scope} />
+      )}
       {segment === 'students' && <ClassStudents classId={classId} scope={scope} />}
       {segment === 'programs' && <ClassPrograms classId={classId} weekStart={weekStart} />}
     </Screen>

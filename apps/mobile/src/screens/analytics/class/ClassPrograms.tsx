@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { StackedBar } from '../../../components/charts/Bars';
-import { Column } from '../../../components/Layout';
+import { Column, Row } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressCard } from '../../../components/ProgressCard';
 import { ScreenList } from '../../../components/screen/ScreenList';
@@ -45,10 +45,15 @@ function ProgramRow({ program, weekStart }: { program: ClassProgram; weekStart: 
     <ListRow
       title={program.fullName}
       leading={<Avatar name={program.fullName} />}
-      trailing={!hasProgram && <Badge tone="warning" label={t('programs.none')} />}
       onPress={() => navigation.navigate(hasProgram ? 'StudentProgram' : 'ProgramEditor', params)}
     >
-      {hasProgram && <CompletionBar {...program} />}
+      {hasProgram ? (
+        <CompletionBar {...program} />
+      ) : (
+        <Row>
+          <Badge tone="warning" label={t('programs.none')} />
+        </Row>
+      )}
     </ListRow>
   );
 }

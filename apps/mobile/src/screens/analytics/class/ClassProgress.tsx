@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ClassReport } from '@netrota/core/api/analyticsClasses';
 import type { NetPoint, ReportScope } from '@netrota/core/api/results';
+import { CardList } from '../../../components/Card';
 import { findChartSubject, ReportChart } from '../../../components/results/ReportChart';
 import { EmptyScope } from '../../../components/results/ScopeCaption';
 import { SubjectRates } from '../../../components/results/SubjectRates';
@@ -10,7 +11,14 @@ import { ScreenScroll } from '../../../components/screen/ScreenScroll';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
 import { useClassProgress } from '../../../hooks/queries/useAnalytics';
+import { ClassProgressReportRow } from '../../reports/ClassProgressReportRow';
 import { WeakestTopics } from './WeakestTopics';
+
+interface ClassProgressProps {
+  classId: string;
+  className: string;
+  scope: ReportScope;
+}
 
 function findInstitutionAverage(
   report: ClassReport,
@@ -35,7 +43,7 @@ function EmptyReport({ scope: { examType, startDate, endDate } }: { scope: Repor
   );
 }
 
-export function ClassProgress({ classId, scope }: { classId: string; scope: ReportScope }): ReactNode {
+export function ClassProgress({ classId, className, scope }: ClassProgressProps): ReactNode {
   const { t } = useTranslation('analytics');
   const reportQuery = useClassProgress(classId, scope);
   const [selectedSubjectId, setSelectedSubjectId] = useState<string | null>(null);
@@ -59,6 +67,9 @@ export function ClassProgress({ classId, scope }: { classId: string; scope: Repo
         />
         <WeakestTopics classId={classId} subjectId={subjectId} topics={report.topics} />
         {!subject && <SubjectRates subjects={report.subjects} onSubjectPress={setSelectedSubjectId} />}
+        <CardList>
+          <ClassProgressReportRow classId={classId} className={className} scope={scope} />
+        </CardList>
       </>
     );
   }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FollowUp } from '@netrota/core/api/analytics';
 import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
+import { PressableScale } from '../../../components/PressableScale';
 import { ChangeBadge } from '../../../components/results/ChangeBadge';
 import { joinDetails } from '../../../utils/joinDetails';
 import { useReasonFormatter } from './useReasonFormatter';
@@ -17,19 +20,25 @@ export function FollowUpRow({ followUp }: { followUp: FollowUp }): ReactNode {
   const declines = reasons.filter((reason) => reason.kind === 'decline');
   const otherReasons = reasons.filter((reason) => reason.kind !== 'decline');
   const hasDecline = declines.length > 0;
+  const trailing = hasDecline ? (
+    <ChangeBadge change={Math.min(...declines.map((decline) => decline.relativeChange))} />
+  ) : (
+    <Icon icon={ChevronRight} color="onSurfaceMuted" />
+  );
   return (
-    <ListRow
-      title={fullName}
-      subtitle={joinDetails(
-        className,
-        hasDecline && t('followUp.shortDecline'),
-        ...otherReasons.map(formatReason),
-      )}
-      leading={<Avatar name={fullName} />}
-      trailing={
-        hasDecline && <ChangeBadge change={Math.min(...declines.map((decline) => decline.relativeChange))} />
-      }
+    <PressableScale
       onPress={() => navigation.navigate('StudentOverview', { studentId, studentName: fullName })}
-    />
+    >
+      <ListRow
+        title={fullName}
+        subtitle={joinDetails(
+          className,
+          hasDecline && t('followUp.shortDecline'),
+          ...otherReasons.map(formatReason),
+        )}
+        leading={<Avatar name={fullName} />}
+        trailing={trailing}
+      />
+    </PressableScale>
   );
 }

@@ -39,7 +39,7 @@ export function ResultRow({ result, ...rowProps }: ResultRowProps): ReactNode {
       {...rowProps}
     >
       {progress && (
-        <AppText variant="caption">
+        <AppText variant="tiny" color="onSurfaceMuted">
           {t('analytics:relative.shortChange', { change: formatSignedNet(progress.relativeChange) })}
         </AppText>
       )}

@@ -1,3 +1,6 @@
+CREATE TYPE "public"."answer_option" AS ENUM('A', 'B', 'C', 'D', 'E');--> statement-breakpoint
+CREATE TYPE "public"."booklet" AS ENUM('A', 'B');--> statement-breakpoint
+CREATE TYPE "public"."question_cancellation" AS ENUM('dropped', 'correctForAll');--> statement-breakpoint
 CREATE TYPE "public"."attendance_mark" AS ENUM('present', 'absent', 'late', 'excused');--> statement-breakpoint
 CREATE TYPE "public"."batch_status" AS ENUM('submitted', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."code_purpose" AS ENUM('invite', 'reset');--> statement-breakpoint
@@ -27,6 +30,54 @@ CREATE TABLE "announcements" (
 );
 --> statement-breakpoint
 ALTER TABLE "announcements" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "answer_key_questions" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"number" integer NOT NULL,
+	"booklet_b_number" integer,
+	"is_alternative" boolean NOT NULL,
+	"answer" "answer_option",
+	"topic_id" text,
+	"cancellation" "question_cancellation",
+	CONSTRAINT "answer_key_questions_pk" PRIMARY KEY("exam_id","subject_id","number"),
+	CONSTRAINT "answer_key_questions_booklet_key" UNIQUE("exam_id","subject_id","booklet_b_number"),
+	CONSTRAINT "answer_key_questions_has_answer" CHECK ("answer_key_questions"."answer" is not null or "answer_key_questions"."cancellation" is not null)
+);
+--> statement-breakpoint
+ALTER TABLE "answer_key_questions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "optical_layouts" (
+	"institution_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"exam_type" "exam_type" NOT NULL,
+	"fields" jsonb NOT NULL,
+	CONSTRAINT "optical_layouts_pk" PRIMARY KEY("institution_id","id"),
+	CONSTRAINT "optical_layouts_name_key" UNIQUE("institution_id","exam_type","name")
+);
+--> statement-breakpoint
+ALTER TABLE "optical_layouts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "result_marks" (
+	"institution_id" uuid NOT NULL,
+	"exam_id" uuid NOT NULL,
+	"student_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"booklet" "booklet" NOT NULL,
+	"marks" text NOT NULL,
+	CONSTRAINT "result_marks_pk" PRIMARY KEY("exam_id","student_id","subject_id"),
+	CONSTRAINT "result_marks_characters" CHECK ("result_marks"."marks" ~ '^[ABCDE* ]*$')
+);
+--> statement-breakpoint
+ALTER TABLE "result_marks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "topic_aliases" (
+	"institution_id" uuid NOT NULL,
+	"subject_id" text NOT NULL,
+	"folded_name" text NOT NULL,
+	"topic_id" text NOT NULL,
+	CONSTRAINT "topic_aliases_pk" PRIMARY KEY("institution_id","subject_id","folded_name")
+);
+--> statement-breakpoint
+ALTER TABLE "topic_aliases" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "attendance_batches" (
 	"institution_id" uuid NOT NULL,
 	"lesson_id" uuid NOT NULL,
@@ -580,6 +631,14 @@ CREATE TABLE "schedule_slots" (
 --> statement-breakpoint
 ALTER TABLE "schedule_slots" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_key_questions" ADD CONSTRAINT "answer_key_questions_exam_fk" FOREIGN KEY ("institution_id","exam_id") REFERENCES "public"."exams"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_key_questions" ADD CONSTRAINT "answer_key_questions_section_fk" FOREIGN KEY ("exam_id","subject_id") REFERENCES "public"."exam_sections"("exam_id","subject_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "answer_key_questions" ADD CONSTRAINT "answer_key_questions_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "optical_layouts" ADD CONSTRAINT "optical_layouts_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_marks" ADD CONSTRAINT "result_marks_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_marks" ADD CONSTRAINT "result_marks_section_fk" FOREIGN KEY ("exam_id","subject_id") REFERENCES "public"."exam_sections"("exam_id","subject_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_aliases" ADD CONSTRAINT "topic_aliases_institution_id_institutions_id_fk" FOREIGN KEY ("institution_id") REFERENCES "public"."institutions"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "topic_aliases" ADD CONSTRAINT "topic_aliases_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_batches" ADD CONSTRAINT "attendance_batches_teacher_id_users_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_batches" ADD CONSTRAINT "attendance_batches_lesson_fk" FOREIGN KEY ("institution_id","lesson_id") REFERENCES "public"."lessons"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "attendance_entries" ADD CONSTRAINT "attendance_entries_batch_fk" FOREIGN KEY ("lesson_id","institution_id") REFERENCES "public"."attendance_batches"("lesson_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -663,6 +722,8 @@ ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_teacher_id_users_id_
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_class_fk" FOREIGN KEY ("institution_id","class_id") REFERENCES "public"."classes"("institution_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "announcements_time_index" ON "announcements" USING btree ("institution_id","created_at");--> statement-breakpoint
+CREATE INDEX "answer_key_questions_topic_index" ON "answer_key_questions" USING btree ("topic_id");--> statement-breakpoint
+CREATE INDEX "topic_aliases_topic_index" ON "topic_aliases" USING btree ("topic_id");--> statement-breakpoint
 CREATE INDEX "attendance_batches_open_index" ON "attendance_batches" USING btree ("institution_id") WHERE "attendance_batches"."status" <> 'approved';--> statement-breakpoint
 CREATE INDEX "attendance_batches_teacher_index" ON "attendance_batches" USING btree ("teacher_id");--> statement-breakpoint
 CREATE INDEX "attendance_entries_student_index" ON "attendance_entries" USING btree ("student_id");--> statement-breakpoint
@@ -735,6 +796,12 @@ CREATE VIEW "public"."result_summaries" WITH (security_invoker = true) AS (
     partition by results.student_id, exams.type, is_comparable order by exams.date, exams.created_at)
 );--> statement-breakpoint
 CREATE POLICY "allow_admin" ON "announcements" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role() = 'admin') and "announcements"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "answer_key_questions" AS PERMISSIVE FOR SELECT TO "app_user" USING ("answer_key_questions"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "answer_key_questions" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role() = 'admin') and "answer_key_questions"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "optical_layouts" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role() = 'admin') and "optical_layouts"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_select" ON "result_marks" AS PERMISSIVE FOR SELECT TO "app_user" USING ("result_marks"."student_id" = any((select app.get_visible_student_ids())::uuid[]) and "result_marks"."exam_id" = any((select app.get_published_exam_ids(false))::uuid[]));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "result_marks" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role() = 'admin') and "result_marks"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
+CREATE POLICY "allow_admin" ON "topic_aliases" AS PERMISSIVE FOR ALL TO "app_user" USING (((select app.get_user_role() = 'admin') and "topic_aliases"."institution_id" = (select app.get_institution_id())));--> statement-breakpoint
 CREATE POLICY "allow_select" ON "attendance_batches" AS PERMISSIVE FOR SELECT TO "app_user" USING (("attendance_batches"."status" = 'approved' and exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and true)) or exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and (((select app.get_user_role() = 'teacher') or (select app.get_user_role() = 'admin')) and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
 CREATE POLICY "allow_insert" ON "attendance_batches" AS PERMISSIVE FOR INSERT TO "app_user" WITH CHECK ("attendance_batches"."status" = 'submitted' and "attendance_batches"."teacher_id" = (select app.get_user_id()) and exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and (((select app.get_user_role() = 'teacher') or (select app.get_user_role() = 'admin')) and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[]))));--> statement-breakpoint
 CREATE POLICY "allow_update" ON "attendance_batches" AS PERMISSIVE FOR UPDATE TO "app_user" USING ("attendance_batches"."status" <> 'approved' and exists (select from "lessons" where "lessons"."id" = "attendance_batches"."lesson_id" and (((select app.get_user_role() = 'teacher') or (select app.get_user_role() = 'admin')) and "lessons"."class_id" = any((select app.get_visible_class_ids())::uuid[])))) WITH CHECK ("attendance_batches"."teacher_id" = (select app.get_user_id())

@@ -30,6 +30,11 @@ async function createExamWithResult() {
   return examId;
 }
 
+test('lists a row whose unquoted decimal comma shifts its columns', async () => {
+  const { body } = await importResults(await createMathExam(), 'No,MAT Net,MAT D,MAT Y\n164,14,00,15,3');
+  expect(body).toMatchObject({ importedCount: 0, errors: [{ lineNumber: 2, code: 'too_many_cells' }] });
+});
+
 test('a preview writes nothing', async () => {
   const examId = await createMathExam();
   await previewResults(examId, 'No,MAT D,MAT Y\n164,15,3');

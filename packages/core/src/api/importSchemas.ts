@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../domain/importLimits';
 import { idSchema, MAX_NAME_LENGTH, subjectIdSchema } from './schemas';
 
-const MAX_ASSIGNMENT_COUNT = 5000;
+export const MAX_ASSIGNMENT_COUNT = 5000;
 
 export const XLSX_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
@@ -15,11 +15,15 @@ const ROW_ERROR_CODES = [
   'invalid_number',
   'invalid_value',
   'missing_value',
+  'too_many_cells',
   'count_mismatch',
   'topic_counts_exceed_subject',
   'unknown_section',
   'unknown_topic',
   'no_answers',
+  'missing_booklet',
+  'unknown_booklet',
+  'unknown_alternative_block',
   'email_taken',
   'user_deactivated',
   'invalid_report_card',
@@ -42,7 +46,9 @@ export const tableOptionsSchema = z.object({
 });
 export type TableOptions = z.output<typeof tableOptionsSchema>;
 
-const assignmentSchema = z.object({ lineNumber: z.int().min(1).max(MAX_ROW_COUNT), studentId: idSchema });
+export const lineNumberSchema = z.int().min(1).max(MAX_ROW_COUNT);
+
+const assignmentSchema = z.object({ lineNumber: lineNumberSchema, studentId: idSchema });
 export type StudentAssignment = z.output<typeof assignmentSchema>;
 
 export const matchingOptionsSchema = tableOptionsSchema.extend({

@@ -1,15 +1,19 @@
 import { z } from 'zod';
+import { BOOKLETS } from '../domain/answerKey';
 import { STAFF_ROLES } from '../domain/users';
 import { examParamsSchema } from './exams';
 import {
   importQuerySchema,
+  lineNumberSchema,
   matchedRowSchema,
   matchingOptionsSchema,
   matchingOutcomeSchema,
+  MAX_ASSIGNMENT_COUNT,
   tableSummarySchema,
   XLSX_MIME_TYPE,
 } from './importSchemas';
 import { defineRoute } from './route';
+import { nameSchema } from './schemas';
 
 export const importErrorStatuses = {
   empty_file: 400,
@@ -32,10 +36,31 @@ const resultPreviewSchema = matchedRowSchema.extend({
 });
 export type ResultPreview = z.output<typeof resultPreviewSchema>;
 
+export const resultChangeSchema = resultPreviewSchema.omit({ lineNumber: true });
+export type ResultChange = z.output<typeof resultChangeSchema>;
+
 const resultOutcomeSchema = matchingOutcomeSchema.extend({
   rows: z.array(resultPreviewSchema).describe('Empty unless `dryRun` is set'),
 });
 export type ResultOutcome = z.output<typeof resultOutcomeSchema>;
+
+const bookletChoiceSchema = z.object({ lineNumber: lineNumberSchema, booklet: z.enum(BOOKLETS) });
+export type BookletChoice = z.output<typeof bookletChoiceSchema>;
+
+const resultOptionsSchema = matchingOptionsSchema.extend({
+  booklets: z
+    .array(bookletChoiceSchema)
+    .max(MAX_ASSIGNMENT_COUNT)
+    .optional()
+    .describe('The booklets that the admin chose for optical lines without one'),
+});
+export type ResultOptions = z.output<typeof resultOptionsSchema>;
+
+const opticalFileSchema = z.object({
+  lineCount: z.number(),
+  sampleLines: z.array(z.string()).describe('The first lines, with national ids masked'),
+});
+export type OpticalFileSummary = z.output<typeof opticalFileSchema>;
 
 export const resultImportRoutes = {
   importResults: defineRoute({
@@ -45,9 +70,14 @@ export const resultImportRoutes = {
     access: ['admin'],
     isUpload: true,
     params: examParamsSchema,
-    query: importQuerySchema,
-    body: matchingOptionsSchema,
-    response: resultOutcomeSchema.extend({ table: tableSummarySchema }),
+    query: importQuerySchema.extend({
+      opticalLayout: nameSchema.optional().describe("Reads a fixed-width file: 7108, or a saved layout's id"),
+    }),
+    body: resultOptionsSchema,
+    response: resultOutcomeSchema.extend({
+      table: tableSummarySchema.optional().describe('Present for a spreadsheet'),
+      opticalFile: opticalFileSchema.optional().describe('Present for a fixed-width file'),
+    }),
   }),
   getTemplate: defineRoute({
     method: 'GET',

@@ -1,14 +1,15 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
+import type { KeyImportOptions } from '@netrota/core/api/answerKeys';
 import type { RosterOptions } from '@netrota/core/api/importRoster';
-import type { MatchingOptions } from '@netrota/core/api/importSchemas';
+import type { ResultOptions } from '@netrota/core/api/imports';
 import { MAX_UPLOAD_BYTES } from '@netrota/core/api/schemas';
 import type { PickedFile } from '../../services/platformServices';
 import { RequestError } from '../../services/RequestError';
 import { showErrorToast } from '../../utils/toast';
 import { useServices } from '../useServices';
 
-export type ImportOptions = MatchingOptions & RosterOptions;
+export type ImportOptions = ResultOptions & RosterOptions & KeyImportOptions & { opticalLayout?: string };
 
 interface Upload {
   file: PickedFile;
@@ -34,7 +35,8 @@ export interface FileImport<Outcome> {
   isBusy: boolean;
   pickFile: (onPreviewed: () => void) => void;
   changeOptions: (options: ImportOptions, onPreviewed?: () => void) => void;
-  importFile: (onImported: (outcome: Outcome) => void) => void;
+  /** `finalOptions` are choices that need no new preview. */
+  importFile: (onImported: (outcome: Outcome) => void, finalOptions?: ImportOptions) => void;
 }
 
 /** The server keeps no upload, so each preview and the import send the file with the admin's choices so far. */
@@ -84,8 +86,12 @@ export function useFileImport<Outcome>(sendFile: FileSender<Outcome>): FileImpor
     changeOptions: (options, onSuccess) => {
       if (preview) optionsMutation.mutate({ file: preview.file, options }, { onSuccess });
     },
-    importFile: (onSuccess) => {
-      if (preview) importMutation.mutate(preview, { onSuccess });
+    importFile: (onSuccess, finalOptions) => {
+      if (!preview) return;
+      importMutation.mutate(
+        { file: preview.file, options: { ...preview.options, ...finalOptions } },
+        { onSuccess },
+      );
     },
   };
 }

@@ -10,8 +10,13 @@ export function useResultImport(
   examId: string,
 ): FileImport<RouteResponse<typeof resultImportRoutes.importResults>> {
   const { api } = useServices();
-  return useFileImport((input) =>
-    api.callRoute(resultImportRoutes.importResults, { ...input, params: { examId } }),
+  return useFileImport(({ query, body: { opticalLayout, ...body }, ...input }) =>
+    api.callRoute(resultImportRoutes.importResults, {
+      ...input,
+      params: { examId },
+      query: { ...query, opticalLayout },
+      body,
+    }),
   );
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { PublisherScore } from '@netrota/core/api/results';
+import type { SectionMarks } from '@netrota/core/domain/markScoring';
 import { calculateNet, calculateTotalNet, countQuestions, sumAnswerCounts } from '@netrota/core/domain/net';
 import type { ResultCounts } from '@netrota/core/domain/resultValidation';
 import { isPartialResult, selectTakenSections } from '@netrota/core/domain/takenSections';
@@ -8,7 +9,9 @@ import { equalsAny } from '../../db/expressions';
 import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
+import type { resultMarks } from '../../db/schema/answerKeys';
 import { examResults, resultScores, resultSubjects, resultTopics } from '../../db/schema/results';
+import { deleteContradictedMarks, storeMarks } from '../answerKeys/storedMarks';
 import { getResultDigests, notifyAboutSavedResults } from '../notifications/examNotifications';
 import type { Student } from '../users/getVisibleStudent';
 import type { StoredExam } from './queries';
@@ -21,6 +24,8 @@ export interface StudentResult extends ResultCounts {
   student: Pick<Student, 'id' | 'classId' | 'studyField'>;
   /** When omitted, the stored scores are kept. */
   scores?: PublisherScore[];
+  /** The marks that were scored. Any other section keeps its stored marks only if its counts stay the same. */
+  marks?: SectionMarks[];
 }
 
 interface ResultRows {
@@ -28,33 +33,36 @@ interface ResultRows {
   subjects: (typeof resultSubjects.$inferInsert)[];
   topics: (typeof resultTopics.$inferInsert)[];
   scores: (typeof resultScores.$inferInsert)[];
+  marks: (typeof resultMarks.$inferInsert)[];
 }
 
 function createResultRows(
   exam: StoredExam,
-  { student, subjects, topics, scores = [] }: StudentResult,
+  { student, subjects, topics, scores = [], marks = [] }: StudentResult,
 ): ResultRows {
   const key = { institutionId: exam.institutionId, examId: exam.id, studentId: student.id };
   const takenSubjects = selectTakenSections(subjects, exam.type, student.studyField);
   const takenSubjectIds = takenSubjects.map((subject) => subject.subjectId);
+  // Each literal starts with a named property: on Node 20, one that starts with a spread is about five times slower.
   return {
     result: {
-      ...key,
-      ...sumAnswerCounts(takenSubjects),
       classId: student.classId,
       totalNet: calculateTotalNet(takenSubjects, exam.type),
       isPartial: isPartialResult(takenSubjectIds, exam.type, student.studyField),
+      ...key,
+      ...sumAnswerCounts(takenSubjects),
     },
     subjects: takenSubjects.map((subject) => ({
-      ...key,
-      ...subject,
       questionCount: countQuestions(subject),
       net: calculateNet(subject, exam.type),
+      ...key,
+      ...subject,
     })),
     topics: topics
       .filter((topic) => countQuestions(topic) > 0 && takenSubjectIds.includes(topic.subjectId))
-      .map((topic) => ({ ...key, ...topic, net: calculateNet(topic, exam.type) })),
-    scores: scores.map((score) => ({ ...key, ...score })),
+      .map((topic) => ({ net: calculateNet(topic, exam.type), ...key, ...topic })),
+    scores: scores.map(({ scoreType, ...values }) => ({ scoreType, ...key, ...values })),
+    marks: marks.map(({ subjectId, ...values }) => ({ subjectId, ...key, ...values })),
   };
 }
 
@@ -68,6 +76,11 @@ async function saveBatch(db: Database, exam: StoredExam, results: StudentResult[
   const studentIds = results.map((result) => result.student.id);
   const scoredStudentIds = results.filter((result) => result.scores).map((result) => result.student.id);
 
+  await deleteContradictedMarks(
+    db,
+    exam.id,
+    rows.map((row) => ({ ...row, studentId: row.result.studentId })),
+  );
   // Deleting a subject row cascades to its topic rows.
   await db
     .delete(resultSubjects)
@@ -95,6 +108,10 @@ async function saveBatch(db: Database, exam: StoredExam, results: StudentResult[
     db,
     resultScores,
     rows.flatMap((row) => row.scores),
+  );
+  await storeMarks(
+    db,
+    rows.flatMap((row) => row.marks),
   );
 }
 

@@ -5,6 +5,8 @@ import { resultImportRoutes } from '@netrota/core/api/imports';
 import type { TableOptions } from '@netrota/core/api/importSchemas';
 import { registerDownloadRoute } from '../../http/registerDownloadRoute';
 import { registerUploadRoute, type UploadedFile } from '../../http/registerUploadRoute';
+import { importOpticalLines } from '../answerKeys/optical/importOpticalLines';
+import { isFixedWidthFile, readOpticalLines } from '../answerKeys/optical/opticalLines';
 import { IDENTITY_LABELS } from './columns/identityLabels';
 import type { Grid } from './grid/grid';
 import { readGrid } from './grid/readGrid';
@@ -30,10 +32,15 @@ export function registerImportRoutes(app: FastifyInstance): void {
     app,
     resultImportRoutes.importResults,
     async (runTransaction, { params, query, body, file }) => {
+      const options = { ...body, ...query };
+      if (query.opticalLayout || isFixedWidthFile(file)) {
+        const lines = readOpticalLines(file.bytes);
+        return runTransaction((transaction) =>
+          importOpticalLines(transaction, params.examId, lines, options),
+        );
+      }
       const grid = await readUpload(file, body, RESULT_HEADER_LABELS);
-      return runTransaction((transaction) =>
-        importResultGrid(transaction, params.examId, grid, { ...body, ...query }),
-      );
+      return runTransaction((transaction) => importResultGrid(transaction, params.examId, grid, options));
     },
   );
 

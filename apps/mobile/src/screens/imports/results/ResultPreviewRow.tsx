@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ResultPreview } from '@netrota/core/api/imports';
+import type { ResultChange } from '@netrota/core/api/imports';
 import type { AnswerCounts } from '@netrota/core/domain/net';
 import { AppText } from '../../../components/AppText';
 import { Column } from '../../../components/Layout';
@@ -8,11 +8,11 @@ import { useFormatter } from '../../../hooks/useFormatter';
 import { ChangeList } from '../wizard/ChangeList';
 import { StudentRow, type PreviewRowProps } from '../wizard/StudentRow';
 
-export function isResultChanged({ changedSubjects, droppedTopics }: ResultPreview): boolean {
+export function isResultChanged({ changedSubjects, droppedTopics }: ResultChange): boolean {
   return changedSubjects.length > 0 || droppedTopics.length > 0;
 }
 
-export function ResultPreviewRow({ row, onPress }: PreviewRowProps<ResultPreview>): ReactNode {
+export function ResultPreviewRow({ row, onPress }: PreviewRowProps<ResultChange>): ReactNode {
   const { t } = useTranslation('imports');
   const { formatNet, formatSubject } = useFormatter();
   const { totalNet, previousTotalNet, changedSubjects, droppedTopics } = row;

@@ -22,7 +22,7 @@ import { FileCard } from './FileCard';
 const HINT_KEYS = ['layoutHint', 'matchingHint', 'repeatHint'] as const;
 
 export interface FileStepProps {
-  kind: ImportTarget['kind'];
+  kind: ImportTarget['kind'] | 'answerKey';
   fileImport: Pick<FileImport<unknown>, 'progress' | 'fileError' | 'isBusy' | 'pickFile'>;
   template: { isBusy: boolean; onPress: () => void };
   onPreviewed: () => void;
@@ -72,7 +72,7 @@ export function FileStep({ kind, fileImport, template, onPreviewed }: FileStepPr
         <FileGuide kind={kind} />
         <Button variant="secondary" icon={Share} label={t('file.shareTemplate')} {...template} />
       </ScreenScroll>
-      <ScreenFooter note={t('file.limits')}>
+      <ScreenFooter note={t(kind === 'results' ? 'results.limits' : 'file.limits')}>
         {progress && <UploadProgress {...progress} />}
         {fileError && <Notice tone="error" text={getErrorText(fileError)} />}
         <Button icon={FileUp} label={t('file.pick')} isBusy={isBusy} onPress={() => pickFile(onPreviewed)} />

@@ -1,6 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MatchedRow, TableSummary } from '@netrota/core/api/importSchemas';
+import type { OpticalFileSummary } from '@netrota/core/api/imports';
+import type { MatchedRow, RowError, TableSummary } from '@netrota/core/api/importSchemas';
 import type { ColumnMapping } from '@netrota/core/domain/columnMapping';
 import type { ImportTarget } from '@netrota/core/domain/importFields';
 import { Button } from '../../../components/Button';
@@ -22,17 +23,20 @@ interface ImportWizardProps<Item> {
   target: ImportTarget;
   /** The exam or term that receives the rows. */
   subtitle?: string;
-  fileImport: FileImport<PreviewOutcome<Item> & { table: TableSummary }>;
+  fileImport: FileImport<PreviewOutcome<Item> & { table?: TableSummary; opticalFile?: OpticalFileSummary }>;
   template: FileStepProps['template'];
   RowComponent: ComponentType<PreviewRowProps<Item>>;
   /** Says below the import button who will see the data. */
   note: string;
   onImported: () => void;
+  /** The second step for a fixed-width file, which has no columns to map. */
+  renderLayoutStep?: (fileCard: ReactNode, onPreviewed: () => void) => ReactNode;
+  renderErrorActions?: (error: RowError) => ReactNode;
   /** Shown in the preview, above its rows. */
   children: ReactNode;
 }
 
-/** The three steps of every spreadsheet import: file, columns and preview. */
+/** The three steps of every import of student rows: file, columns and preview. */
 export function ImportWizard<Item extends MatchedRow>({
   target,
   subtitle,
@@ -41,6 +45,8 @@ export function ImportWizard<Item extends MatchedRow>({
   RowComponent,
   note,
   onImported,
+  renderLayoutStep,
+  renderErrorActions,
   children,
 }: ImportWizardProps<Item>): ReactNode {
   const { t } = useTranslation('imports');
@@ -49,7 +55,7 @@ export function ImportWizard<Item extends MatchedRow>({
   const { discardSheet, allowExit } = useDiscardGuard(step !== 'file');
 
   function confirmMapping(mapping: ColumnMapping): void {
-    if (mapping === preview?.outcome.table.mapping) setStep('preview');
+    if (mapping === preview?.outcome.table?.mapping) setStep('preview');
     else changeOptions({ ...preview?.options, mapping }, () => setStep('preview'));
   }
 
@@ -71,14 +77,16 @@ export function ImportWizard<Item extends MatchedRow>({
       );
     }
     const { file, options, outcome } = preview;
-    const { table, importedCount } = outcome;
+    const { table, opticalFile, importedCount } = outcome;
+    const rowCount = table?.rowCount ?? opticalFile?.lineCount ?? 0;
     const fileCard = (
       <FileCard
         fileName={file.name}
-        caption={joinDetails(table.sheetName, t('file.rowCount', { count: table.rowCount }))}
+        caption={joinDetails(table?.sheetName, t('file.rowCount', { count: rowCount }))}
       />
     );
     if (step === 'columns') {
+      if (!table) return renderLayoutStep?.(fileCard, () => setStep('preview'));
       return (
         <ColumnsStep
           key={table.sheetName}
@@ -97,6 +105,7 @@ export function ImportWizard<Item extends MatchedRow>({
           outcome={outcome}
           RowComponent={RowComponent}
           fileCard={fileCard}
+          renderErrorActions={renderErrorActions}
           assignments={options.assignments ?? []}
           onAssignmentsChange={(assignments) => changeOptions({ ...options, assignments })}
         >

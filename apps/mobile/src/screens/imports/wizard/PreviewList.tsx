@@ -28,6 +28,8 @@ interface PreviewListProps<Item> {
   fileCard: ReactNode;
   assignments: StudentAssignment[];
   onAssignmentsChange: (assignments: StudentAssignment[]) => void;
+  /** Controls, below an error, that resolve it. */
+  renderErrorActions?: (error: RowError) => ReactNode;
   /** Shown between the counts and the rows. */
   children: ReactNode;
 }
@@ -39,6 +41,7 @@ export function PreviewList<Item extends MatchedRow>({
   fileCard,
   assignments,
   onAssignmentsChange,
+  renderErrorActions,
   children,
 }: PreviewListProps<Item>): ReactNode {
   const { t } = useTranslation('imports');
@@ -50,7 +53,14 @@ export function PreviewList<Item extends MatchedRow>({
 
   function renderItem(item: Item | RowError): ReactNode {
     const openSheet = (): void => assignmentSheet.openItem(item);
-    if ('code' in item) return <RowErrorItem error={item} onAssign={openSheet} />;
+    if ('code' in item) {
+      return (
+        <>
+          <RowErrorItem error={item} onAssign={openSheet} />
+          {renderErrorActions?.(item)}
+        </>
+      );
+    }
     const isAssigned = assignments.some(({ lineNumber }) => lineNumber === item.lineNumber);
     return <RowComponent row={item} onPress={isAssigned ? openSheet : undefined} />;
   }

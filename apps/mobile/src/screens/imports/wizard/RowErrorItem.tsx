@@ -20,12 +20,13 @@ function useErrorDetail({ code, details }: RowError): string {
     const sum = `${counts.join(' + ')} = ${counts.reduce((total, count) => total + count)}`;
     return t('preview.countDetail', { subject, sum, questionCount: details.questionCount });
   }
+  if (code === 'too_many_cells') return t('preview.extraCellDetail');
   if (details.fullName) return t('preview.registeredName', { fullName: details.fullName });
   const label = details.field ? getFieldName(String(details.field), locale) : (details.column ?? subject);
   return [label, details.value && `“${details.value}”`].filter(Boolean).join(': ');
 }
 
-export function RowErrorItem({ error, onAssign }: { error: RowError; onAssign: () => void }): ReactNode {
+export function RowErrorItem({ error, onAssign }: { error: RowError; onAssign?: () => void }): ReactNode {
   const { t } = useTranslation('imports');
   const detail = useErrorDetail(error);
   const isAssignable = error.suggestedStudentIds !== undefined;

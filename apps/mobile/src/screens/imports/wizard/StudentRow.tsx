@@ -10,7 +10,10 @@ export interface PreviewRowProps<Item> {
   onPress?: () => void;
 }
 
-type StudentRowProps = PreviewRowProps<MatchedRow> & { trailing: ReactNode; children?: ReactNode };
+type StudentRowProps = PreviewRowProps<Pick<MatchedRow, 'student'>> & {
+  trailing: ReactNode;
+  children?: ReactNode;
+};
 
 export function StudentRow({ row: { student }, ...rowProps }: StudentRowProps): ReactNode {
   const formatStudentCaption = useStudentCaption();

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findBySubject } from '@netrota/core/domain/answerKey';
 import { CardList } from '../../../components/Card';
 import { StackHeader } from '../../../components/headers/StackHeader';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
 import { QueryView } from '../../../components/states/QueryView';
+import { useStudentAnswers } from '../../../hooks/queries/useAnswerKeys';
 import { useResult } from '../../../hooks/queries/useResults';
 import type { ScreenProps } from '../../../navigation/routes';
 import { ResultShareButton } from '../../reports/ResultShareButton';
@@ -16,6 +18,7 @@ export function ExamDetailScreen({ route, navigation }: ScreenProps<'ExamDetail'
   const { t } = useTranslation('results');
   const { studentId, examId, studentName } = route.params;
   const resultQuery = useResult(studentId, examId);
+  const answeredSections = useStudentAnswers(studentId, examId).data?.sections ?? [];
   const header = (
     <StackHeader
       title={resultQuery.data?.title ?? t('detail.title')}
@@ -40,6 +43,7 @@ export function ExamDetailScreen({ route, navigation }: ScreenProps<'ExamDetail'
                   key={subject.subjectId}
                   subject={subject}
                   topics={result.topics.filter((topic) => topic.subjectId === subject.subjectId)}
+                  answeredSection={findBySubject(answeredSections, subject.subjectId)}
                   onTopicPress={(topic) => navigation.navigate('TopicHistory', { studentId, topic })}
                 />
               ))}

@@ -3,6 +3,7 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { AnsweredSection } from '@netrota/core/api/answerSheets';
 import type { SubjectResult, TopicResult } from '@netrota/core/api/results';
 import { calculateSuccessPercent, sortBySuccessRate } from '@netrota/core/domain/successRate';
 import { AppText } from '../../../components/AppText';
@@ -15,10 +16,13 @@ import { RateBadge } from '../../../components/results/RateBadge';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../theme/metrics';
 import { joinDetails } from '../../../utils/joinDetails';
+import { StudentAnswerGrid } from '../../answerKeys/StudentAnswerGrid';
 
 interface SubjectResultSectionProps {
   subject: SubjectResult;
   topics: TopicResult[];
+  /** Set if the subject was scored from an answer sheet. */
+  answeredSection?: AnsweredSection;
   onTopicPress: (topic: TopicResult) => void;
 }
 
@@ -52,16 +56,17 @@ function SubjectRow({ subject, indicator }: { subject: SubjectResult; indicator?
   );
 }
 
-/** A subject's counts and net. Pressing it shows or hides its topic rows. */
+/** A subject's counts and net. Pressing it shows or hides its topic rows and answers. */
 export function SubjectResultSection({
   subject,
   topics,
+  answeredSection,
   onTopicPress,
 }: SubjectResultSectionProps): ReactNode {
   const { t } = useTranslation('results');
   const { formatTopic } = useFormatter();
   const [isExpanded, setIsExpanded] = useState(false);
-  if (topics.length === 0) return <SubjectRow subject={subject} />;
+  if (topics.length === 0 && !answeredSection) return <SubjectRow subject={subject} />;
   return (
     <View>
       <PressableScale aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
@@ -80,6 +85,7 @@ export function SubjectResultSection({
             <RateBadge percent={calculateSuccessPercent(topic)} />
           </PressableScale>
         ))}
+      {isExpanded && answeredSection && <StudentAnswerGrid section={answeredSection} />}
     </View>
   );
 }

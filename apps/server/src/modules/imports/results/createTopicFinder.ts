@@ -7,7 +7,7 @@ import { listSubjectLabels } from './resultLabels';
 
 type TopicFinder = (topicName: string, subjectName?: string) => Omit<Topic, 'topicName'>;
 
-function createTopicLookup(subjectId: string, ownTopics: Topic[]): LabelLookup {
+export function createTopicLookup(subjectId: string, ownTopics: Topic[]): LabelLookup {
   const isInSubject = (topic: { subjectId: string }): boolean => topic.subjectId === subjectId;
   return createLabelLookup([
     ...BUILT_IN_TOPICS.filter(isInSubject).map(({ id, names }): LabelEntry => [id, [id, names.tr, names.en]]),

@@ -1,8 +1,8 @@
 import type { ResultOutcome } from '@netrota/core/api/imports';
 import type { MatchingOptions, TableSummary } from '@netrota/core/api/importSchemas';
 import type { UserTransaction } from '../../../db/runUserTransaction';
+import { listTopicNames } from '../../answerKeys/keyFile/topicAliases';
 import { lockExam } from '../../exams/queries';
-import { listOwnTopics } from '../../topics/queries';
 import { mapTable, type ImportOptions } from '../columns/mapTable';
 import type { Grid } from '../grid/grid';
 import { createFieldProposer } from './createFieldProposer';
@@ -29,7 +29,7 @@ export async function importResultGrid(
     options,
   );
   const source = table.columnsByField.topic
-    ? await readTopicRows(table, exam, await listOwnTopics(db, exam.institutionId))
+    ? await readTopicRows(table, exam, await listTopicNames(transaction))
     : await readStudentRows(table, exam);
   const outcome = await importResultRecords(transaction, exam, source, options);
   if (!options.dryRun && outcome.importedCount > 0) await saveGeneralAverages(db, exam, table);

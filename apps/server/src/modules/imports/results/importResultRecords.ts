@@ -46,7 +46,7 @@ export async function importResultRecords(
   const { records: merges } = await convertRecords(matching.records, (record) => {
     const { lineNumber, student } = record;
     const { result: counts, errors } = mergeResult(record, exam.sections, storedResults[student.id]);
-    const result = counts && { student, scores: selectScores(record), ...counts };
+    const result = counts && { student, scores: selectScores(record), marks: record.marks, ...counts };
     const row =
       result && dryRun
         ? { lineNumber, student, ...previewResult(exam, result, storedResults[student.id]) }

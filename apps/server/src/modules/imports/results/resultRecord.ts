@@ -1,4 +1,5 @@
 import type { PublisherScore } from '@netrota/core/api/results';
+import type { SectionMarks } from '@netrota/core/domain/markScoring';
 import type { TopicCounts } from '@netrota/core/domain/resultValidation';
 import type { SubjectCounts } from '@netrota/core/domain/takenSections';
 import type { SourceRecord } from '../rows/identity';
@@ -11,4 +12,6 @@ export interface ResultRecord extends SourceRecord {
   topics: (TopicCounts & { lineNumber?: number })[];
   /** Omitted when the file has no score columns, which keeps the stored scores. */
   scores?: PublisherScore[];
+  /** Set when `subjects` and `topics` were scored from an answer sheet. */
+  marks?: SectionMarks[];
 }

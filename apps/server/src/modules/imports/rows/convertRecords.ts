@@ -38,9 +38,8 @@ export function readRecords<Values>(
   readValues: (row: GridRow & SourceRecord) => Values,
 ): Promise<RecordSet<SourceRecord & Values>> {
   const rows = table.rows.map((row) => ({ identity: readIdentity(table, row), ...row }));
-  return convertRecords(rows, (row) => ({
-    lineNumber: row.lineNumber,
-    identity: row.identity,
-    ...readValues(row),
-  }));
+  return convertRecords(rows, (row) => {
+    if (row.cells.length > table.maxCellCount) throw new InvalidRowError('too_many_cells');
+    return { lineNumber: row.lineNumber, identity: row.identity, ...readValues(row) };
+  });
 }

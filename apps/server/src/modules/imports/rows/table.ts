@@ -9,6 +9,8 @@ export interface Table {
   /** The rows about students: no header, average or total. */
   rows: GridRow[];
   generalAverageRow: GridRow | undefined;
+  /** A CSV row with more cells than the header has an unquoted delimiter, which shifts its later columns. */
+  maxCellCount: number;
 }
 
 export interface Cell {
@@ -35,7 +37,8 @@ export function createTable(grid: Grid, labels: string[], fields: (string | null
     ({ index }) => fields[index] ?? IGNORED_FIELD,
   );
   const captionIndexes = [...new Set([0, fields.indexOf('studentNumber'), fields.indexOf('name')])];
-  const table: Table = { columnsByField, rows: [], generalAverageRow: undefined };
+  const maxCellCount = grid.sheetName === null ? labels.length : Infinity;
+  const table: Table = { columnsByField, maxCellCount, rows: [], generalAverageRow: undefined };
   for (const row of grid.rows.slice(grid.headerIndex + 1)) {
     const summaryKind = captionIndexes.map((index) => findSummaryKind(row.cells[index] ?? '')).find(Boolean);
     if (summaryKind === 'generalAverage') table.generalAverageRow = row;

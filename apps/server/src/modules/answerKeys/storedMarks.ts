@@ -1,0 +1,73 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { keyBy, uniq } from 'es-toolkit';
+import { findBySubject } from '@netrota/core/domain/answerKey';
+import type { SectionMarks } from '@netrota/core/domain/markScoring';
+import type { ResultCounts } from '@netrota/core/domain/resultValidation';
+import { equalsAny } from '../../db/expressions';
+import { insertRows } from '../../db/insertRows';
+import type { Database } from '../../db/pools';
+import { resultMarks } from '../../db/schema/answerKeys';
+import { resultSubjects } from '../../db/schema/results';
+import { getStoredResults } from '../exams/storedResults';
+
+type StudentMarks = SectionMarks & { studentId: string };
+type NewResult = ResultCounts & { studentId: string; marks: SectionMarks[] };
+
+/** Joins a section's marks to its counts. */
+export const isMarkedSubject = and(
+  eq(resultMarks.examId, resultSubjects.examId),
+  eq(resultMarks.studentId, resultSubjects.studentId),
+  eq(resultMarks.subjectId, resultSubjects.subjectId),
+);
+
+export function listStoredMarks(db: Database, examId: string, studentIds: string[]): Promise<StudentMarks[]> {
+  const { studentId, subjectId, booklet, marks } = resultMarks;
+  return db
+    .select({ studentId, subjectId, booklet, marks })
+    .from(resultMarks)
+    .where(and(eq(resultMarks.examId, examId), equalsAny(studentId, studentIds)));
+}
+
+export function storeMarks(db: Database, rows: (typeof resultMarks.$inferInsert)[]): Promise<void> {
+  const updateMarks = sql`on conflict on constraint result_marks_pk do update
+    set (booklet, marks) = (excluded.booklet, excluded.marks)`;
+  return insertRows(db, resultMarks, rows, updateMarks);
+}
+
+function serializeSection({ subjects = [], topics = [] }: Partial<ResultCounts>, subjectId: string): string {
+  return [...subjects.map((subject) => ({ ...subject, topicId: '' })), ...topics]
+    .filter((row) => row.subjectId === subjectId)
+    .map(({ topicId, correct, wrong, blank }) => `${topicId} ${correct} ${wrong} ${blank}`)
+    .sort()
+    .join();
+}
+
+/** Whether both results have the same counts and topic rows in the section, or both lack it. */
+export function isSectionEqual(subjectId: string, left?: ResultCounts, right?: ResultCounts): boolean {
+  return serializeSection(left ?? {}, subjectId) === serializeSection(right ?? {}, subjectId);
+}
+
+/** Deletes the marks of each section that `results` change without new marks. Call it before saving them. */
+export async function deleteContradictedMarks(
+  db: Database,
+  examId: string,
+  results: NewResult[],
+): Promise<void> {
+  const newResults = keyBy(results, (result) => result.studentId);
+  const storedMarks = await listStoredMarks(db, examId, Object.keys(newResults));
+  const remainingMarks = storedMarks.filter(
+    ({ studentId, subjectId }) => !findBySubject(newResults[studentId]?.marks ?? [], subjectId),
+  );
+  if (remainingMarks.length === 0) return;
+
+  const storedResults = await getStoredResults(db, examId, uniq(remainingMarks.map((row) => row.studentId)));
+  const contradictedMarks = remainingMarks.filter(
+    ({ studentId, subjectId }) => !isSectionEqual(subjectId, storedResults[studentId], newResults[studentId]),
+  );
+  const studentIds = sql.param(contradictedMarks.map((row) => row.studentId));
+  const subjectIds = sql.param(contradictedMarks.map((row) => row.subjectId));
+  await db.execute(sql`
+    delete from ${resultMarks}
+    where exam_id = ${examId}
+      and (student_id, subject_id) in (select * from unnest(${studentIds}::uuid[], ${subjectIds}::text[]))`);
+}

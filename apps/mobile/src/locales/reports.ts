@@ -6,18 +6,18 @@ export const reports = defineTranslations({
     shareResult: 'Sonucu PDF olarak paylaş',
     progress: {
       title: 'Gelişim raporunu paylaş',
-      subtitle: 'PDF: grafik, dersler, öncelikler ve devamsızlık',
+      subtitle: 'Netler, öncelikler ve devamsızlık',
       fileName: 'gelişim raporu',
     },
     classProgress: { title: 'Veli toplantısı raporları', subtitle: 'Tek PDF, her öğrenciye bir sayfa' },
     classResults: {
       title: 'Sonuç belgelerini yazdır',
-      subtitle: 'Sınıf başına tek PDF, her öğrenci ayrı sayfada',
+      subtitle: 'PDF, her öğrenci ayrı sayfada',
       selectClass: 'Hangi sınıfın belgeleri?',
     },
     slips: {
       title: 'Davet fişlerini yazdır',
-      subtitle: 'Hesabını açmamış öğrenciler ve veliler için',
+      subtitle: 'Hesabını henüz açmayanlar için',
       confirmTitle: 'Yeni davet kodları oluşturulsun mu?',
       confirmMessage:
         'Bu sınıfta hesabını açmamış her öğrenci ve veli için yeni bir kod basılır. Bu kişilere daha önce e-postayla ya da elden verilen kodlar geçersiz olur.',
@@ -35,18 +35,18 @@ export const reports = defineTranslations({
     shareResult: 'Share the result as a PDF',
     progress: {
       title: 'Share progress report',
-      subtitle: 'PDF: chart, subjects, priorities and absences',
+      subtitle: 'Nets, priorities and absences',
       fileName: 'progress report',
     },
     classProgress: { title: 'Parents’ meeting reports', subtitle: 'One PDF, a page for each student' },
     classResults: {
       title: 'Print result sheets',
-      subtitle: 'One PDF per class, each student on a new page',
+      subtitle: 'PDF, each student on a new page',
       selectClass: 'Which class?',
     },
     slips: {
       title: 'Print invite slips',
-      subtitle: 'For students and parents who have not activated',
+      subtitle: 'For those who have not activated',
       confirmTitle: 'Issue new invite codes?',
       confirmMessage:
         'Each student and parent of this class who has not activated gets a new code. Codes that were e-mailed or handed to them earlier stop working.',

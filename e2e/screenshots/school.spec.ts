@@ -8,13 +8,17 @@ defineTour('school', "teacher's week", async (tour) => {
   await tour.openApp('teacher');
   await tour.findText(t('school:teacherHome.current')).waitFor();
   await tour.captureScreen('teacher-home');
-  await captureQueryScreen('week', () => tour.pressTab(t('tabs.schedule')));
-  await pressButton(t('school:week.rejectedCount', { count: 1 }));
+  await pressButton('Derse geç gelen');
   await captureState('lesson-rejected');
   await pressButton(t('back'));
+  await captureQueryScreen('week', () => tour.pressTab(t('tabs.schedule')));
+
+  // On a Monday, the current week has no approved lesson.
+  await pressButton(t('previousWeek'));
   await pressButton(t('school:states.approved'));
   await captureState('lesson-approved');
   await pressButton(t('back'));
+  await pressButton(t('nextWeek'));
   await pressButton(t('nextWeek'));
   await pressButton('8-A');
   await captureState('lesson-future');

@@ -5,7 +5,7 @@ import { lessonRoutes } from '@netrota/core/api/schoolLessons';
 import { coveredTopicRoutes } from '@netrota/core/api/schoolTopics';
 import { createInMemoryServer } from './support/inMemoryServer';
 import { ADMIN, createId, PARENT, STUDENT, TEACHER } from './support/profiles';
-import { fillField, pressButton, pressControl, renderScreen } from './support/renderApp';
+import { advanceTime, fillField, pressButton, pressControl, renderScreen } from './support/renderApp';
 import { createPage } from './support/resultFixtures';
 import { ADA, BATCH, BERK, LESSON } from './support/schoolFixtures';
 
@@ -55,12 +55,22 @@ describe('lesson', () => {
     expect(server.getRequests(coveredTopicRoutes.saveCoveredTopic)[0].body.text).toBe('Pie charts');
   });
 
-  test('saving offline says that a connection is needed and keeps the marks', async () => {
+  async function saveLateMarkOffline() {
     const { setOnline } = await renderLesson();
     await pressControl('radio', 'Berk Çelik: Late');
     await setOnline(false);
     await pressButton(SUBMIT_LABEL);
+  }
+
+  test('saving offline says that a connection is needed', async () => {
+    await saveLateMarkOffline();
+
     expect(await screen.findByText(/^Connection needed:/)).toBeOnTheScreen();
+  });
+
+  test('saving offline keeps the marks', async () => {
+    await saveLateMarkOffline();
+
     expect(screen.getByRole('radio', { name: 'Berk Çelik: Late' })).toBeChecked();
   });
 
@@ -125,6 +135,16 @@ describe('approvals', () => {
     ]);
   });
 
+  test('an approved batch cannot be approved again while the list reloads', async () => {
+    const { server } = await renderApprovals();
+    server.setResponse(attendanceRoutes.listBatches, () => new Promise(() => {}));
+
+    await pressButton('Approve all (2)');
+    await advanceTime(100);
+
+    expect(screen.getByRole('button', { name: 'Approve all (2)' })).toBeBusy();
+  });
+
   test('a stale version loads the current names', async () => {
     const { server, summary } = await renderApprovals();
     server.setError(attendanceRoutes.approveBatches, 'batch_changed');
@@ -159,6 +179,17 @@ describe('homework', () => {
     server.setResponse(homeworkRoutes.setCompletion, () => new Promise(() => {}));
     await pressControl('checkbox', /Test 4/);
     expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
+  });
+
+  test('an untick is not sent before the server has answered the tick', async () => {
+    const { server } = await renderHomework(STUDENT);
+    server.setResponse(homeworkRoutes.setCompletion, () => new Promise(() => {}));
+
+    await pressControl('checkbox', /Test 4/);
+    await screen.findByRole('checkbox', { checked: true });
+    await pressControl('checkbox', /Test 4/);
+
+    expect(server.getRequests(homeworkRoutes.setCompletion)).toHaveLength(1);
   });
 
   test('a failed tick is rolled back', async () => {

@@ -101,7 +101,7 @@ export const quizzes = defineTranslations({
     },
     review: { correct: 'Doğru', wrong: 'Yanlış', blank: 'Boş', selectedAnswer: 'Öğrencinin cevabı' },
     assigned: {
-      groups: { pending: 'Bekleyen', upcoming: 'Yakında', finished: 'Geçmiş' },
+      groups: { pending: 'Bekleyen', upcoming: 'Yaklaşan', finished: 'Geçmiş' },
       missed: 'Kaçırdın',
       start: 'Teste başla',
       resume: 'Devam et',
@@ -134,8 +134,8 @@ export const quizzes = defineTranslations({
     errors: {
       invalid_answers: 'Cevaplar bu testin sorularıyla eşleşmiyor.',
       invalid_correct_index: 'Doğru şıkkı işaretleyin.',
-      invalid_due_time: 'Son teslim, açılıştan sonra ve gelecekte olmalı.',
-      due_time_not_extended: 'Yeni son teslim, şimdikinden önce olamaz.',
+      invalid_due_time: 'Son teslim zamanı ileri bir tarihte ve açılıştan sonra olmalı.',
+      due_time_not_extended: 'Son teslim zamanı öne çekilemez.',
       unknown_question: 'Soru {{questionNumber}} bankadan silinmiş. Onu testten çıkarıp yeniden deneyin.',
       already_submitted: 'Bu test daha önce gönderildi.',
       deadline_passed: 'Süre doldu. Bu test kapandı.',
@@ -195,7 +195,7 @@ export const quizzes = defineTranslations({
       submittedCount: '{{submitted}} / {{total}} submitted',
       averageScore: 'avg. {{score}} pts',
       emptyTitle: { upcoming: 'No upcoming quizzes', open: 'No open quizzes', closed: 'No closed quizzes' },
-      emptyMessage: 'Pick questions from the bank, assign them to a class and see which ones it found hard.',
+      emptyMessage: 'Pick questions from the bank, assign them to a class and see which ones were hard.',
     },
     builder: {
       steps: { questions: '1. Questions', assignment: '2. Assign', preview: '3. Preview' },
@@ -219,7 +219,7 @@ export const quizzes = defineTranslations({
       openTime: 'Opening time',
       dueDate: 'Due date',
       dueTime: 'Due time',
-      opensAt: 'Opening',
+      opensAt: 'Opens',
       dueAt: 'Due',
       now: 'Now',
       moveUp: 'Move question {{number}} up',
@@ -244,7 +244,7 @@ export const quizzes = defineTranslations({
     },
     review: { correct: 'Correct', wrong: 'Wrong', blank: 'Blank', selectedAnswer: 'Selected answer' },
     assigned: {
-      groups: { pending: 'Pending', upcoming: 'Coming up', finished: 'Past' },
+      groups: { pending: 'Pending', upcoming: 'Upcoming', finished: 'Past' },
       missed: 'Missed',
       start: 'Start quiz',
       resume: 'Continue',

@@ -7,7 +7,10 @@ export const schedule = defineTranslations({
     weeklyCount: 'Haftada {{count}} ders',
     editorHint:
       'Ders eklemek için boş bir saate dokunun. Bir ders saatinin başlangıcını ve bitişini bir kez yazmanız yeterli.',
-    emptyDay: { title: 'Bu günde ders yok', message: 'Kurum bu güne ders eklediğinde burada görünür.' },
+    emptyDay: {
+      title: 'Seçili günde ders yok',
+      message: 'Kurum bu gün için ders eklediğinde burada görünür.',
+    },
     form: {
       create: 'Ders ekle',
       edit: 'Dersi düzenle',
@@ -18,7 +21,7 @@ export const schedule = defineTranslations({
       start: 'Başlangıç',
       end: 'Bitiş',
       applyToWeek: 'Saatleri tüm haftaya uygula',
-      applyToWeekHint: 'Bu sınıfın diğer günlerindeki {{hour}}. dersi de değişir.',
+      applyToWeekHint: 'Sınıfın diğer günlerdeki {{hour}}. dersinin saati de değişir.',
       historyNote: 'Geçmiş dersler ve yoklamalar değişmez.',
       delete: 'Dersi sil',
       deleteMessage:
@@ -55,7 +58,7 @@ export const schedule = defineTranslations({
       historyNote: 'Past lessons and their attendance do not change.',
       delete: 'Delete lesson',
       deleteMessage:
-        'This lesson will leave the weekly schedule. Past attendance, covered topics and homework stay.',
+        'This lesson will be removed from the timetable. Past attendance, covered topics and homework stay.',
       deleted: 'Lesson deleted',
     },
     errors: {

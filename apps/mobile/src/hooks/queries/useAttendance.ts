@@ -1,4 +1,5 @@
-import type { RouteDefinition, RouteQuery } from '@netrota/core/api/route';
+import { useQueryClient } from '@tanstack/react-query';
+import type { RouteQuery } from '@netrota/core/api/route';
 import { absenceRoutes, type Absence } from '@netrota/core/api/schoolAbsences';
 import { attendanceRoutes, type BatchSummary } from '@netrota/core/api/schoolAttendance';
 import { hasErrorCode } from '../../services/RequestError';
@@ -20,29 +21,32 @@ export function useBatches(query: RouteQuery<typeof attendanceRoutes.listBatches
   return usePagedQuery(attendanceRoutes.listBatches, { query }, query.search ? TRANSIENT_QUERY_OPTIONS : {});
 }
 
-/** A refusal that means the screen is out of date also refetches it. */
-function useBatchMutation<Route extends RouteDefinition>(route: Route): ApiMutation<Route> {
+/** Returns a handler that shows the error, and refetches the screen if the error means that it is out of date. */
+function useBatchErrorHandler(): (error: Error) => void {
   const refetchScreen = useRefetchScreen();
-  return useApiMutation(route, {
-    onError: (error) => {
-      showErrorToast(error);
-      if (hasErrorCode(error, 'batch_changed', 'batch_approved', 'not_on_roster')) void refetchScreen();
-    },
-  });
+  return (error) => {
+    showErrorToast(error);
+    if (hasErrorCode(error, 'batch_changed', 'batch_approved', 'not_on_roster')) void refetchScreen();
+  };
 }
 
 export function useSubmitAttendance(): ApiMutation<typeof attendanceRoutes.submitAttendance> {
-  return useBatchMutation(attendanceRoutes.submitAttendance);
+  return useApiMutation(attendanceRoutes.submitAttendance, { onError: useBatchErrorHandler() });
 }
 
 export function useApproveBatches(): ApiMutation<typeof attendanceRoutes.approveBatches> {
-  return useBatchMutation(attendanceRoutes.approveBatches);
+  const queryClient = useQueryClient();
+  return useApiMutation(attendanceRoutes.approveBatches, {
+    // The returned promise keeps the buttons busy until the approved batches have left the list.
+    onSuccess: () => queryClient.invalidateQueries(),
+    onError: useBatchErrorHandler(),
+  });
 }
 
 export function useRejectBatch(): ApiMutation<typeof attendanceRoutes.rejectBatch> {
-  return useBatchMutation(attendanceRoutes.rejectBatch);
+  return useApiMutation(attendanceRoutes.rejectBatch, { onError: useBatchErrorHandler() });
 }
 
 export function useCorrectBatch(): ApiMutation<typeof attendanceRoutes.correctBatch> {
-  return useBatchMutation(attendanceRoutes.correctBatch);
+  return useApiMutation(attendanceRoutes.correctBatch, { onError: useBatchErrorHandler() });
 }

@@ -2,7 +2,7 @@ import { useQueryClient, type InfiniteData } from '@tanstack/react-query';
 import type { Page } from '@netrota/core/api/schemas';
 import { homeworkRoutes, type StudentHomework } from '@netrota/core/api/schoolHomework';
 import { showErrorToast } from '../../utils/toast';
-import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
+import { INLINE_ERROR_OPTIONS, useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { useApiQuery, type ApiQuery } from '../api/useApiQuery';
 import { usePagedQuery, type PagedQuery } from '../api/usePagedQuery';
 
@@ -15,11 +15,11 @@ export function useStudentHomework(studentId: string): PagedQuery<StudentHomewor
 }
 
 export function useCreateHomework(): ApiMutation<typeof homeworkRoutes.createHomework> {
-  return useApiMutation(homeworkRoutes.createHomework);
+  return useApiMutation(homeworkRoutes.createHomework, INLINE_ERROR_OPTIONS);
 }
 
 export function useUpdateHomework(): ApiMutation<typeof homeworkRoutes.updateHomework> {
-  return useApiMutation(homeworkRoutes.updateHomework);
+  return useApiMutation(homeworkRoutes.updateHomework, INLINE_ERROR_OPTIONS);
 }
 
 export function useDeleteHomework(): ApiMutation<typeof homeworkRoutes.deleteHomework> {
@@ -43,9 +43,15 @@ export function useSetCompletion(): ApiMutation<typeof homeworkRoutes.setComplet
   }
 
   return useApiMutation(homeworkRoutes.setCompletion, {
+    // Mutations of one scope run in order, so a quick tick and untick cannot overtake each other.
+    scope: { id: homeworkRoutes.setCompletion.path },
     onMutate: async ({ params, body }) => {
       await queryClient.cancelQueries(listFilter);
       setCachedCompletion(params?.homeworkId, Boolean(body?.isDone));
+    },
+    // A refetch before the last mutation would undo the optimistic updates of the later ones.
+    onSuccess: () => {
+      if (queryClient.isMutating() === 1) void queryClient.invalidateQueries();
     },
     onError: (error, { params, body }) => {
       setCachedCompletion(params?.homeworkId, !body?.isDone);

@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { questionRoutes, type Question, type QuestionFilter } from '@netrota/core/api/quizQuestions';
 import { useApiMutation, type ApiMutation } from '../api/useApiMutation';
 import { TRANSIENT_QUERY_OPTIONS } from '../api/useApiQuery';
@@ -8,7 +9,7 @@ export function useQuestions(filter: QuestionFilter): PagedQuery<Question> {
   return usePagedQuery(
     questionRoutes.listQuestions,
     { query: filter },
-    isFiltered ? TRANSIENT_QUERY_OPTIONS : {},
+    { placeholderData: keepPreviousData, ...(isFiltered && TRANSIENT_QUERY_OPTIONS) },
   );
 }
 

@@ -47,6 +47,7 @@ export function QuizListScreen(): ReactNode {
       <QueryView query={quizzesQuery} skeleton={['rows']}>
         {(quizzes) => (
           <ScreenList
+            key={status}
             items={quizzes}
             layout="cards"
             getKey={(quiz) => quiz.id}

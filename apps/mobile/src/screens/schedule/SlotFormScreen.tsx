@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { CardList } from '../../components/Card';
 import { DeleteButton } from '../../components/DeleteButton';
 import { SwitchRow } from '../../components/forms/SwitchRow';
-import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
+import { useFormOutcome } from '../../components/forms/useFormOutcome';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenFooter } from '../../components/screen/ScreenFooter';
@@ -16,12 +16,11 @@ import { useClientId } from '../../hooks/useClientId';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/routes';
 import { joinDetails } from '../../utils/joinDetails';
-import { showToast } from '../../utils/toast';
 import { SlotErrorNotice } from './SlotErrorNotice';
 import { SlotFields } from './SlotFields';
 import { useLessonFormatter } from './useLessonFormatter';
 
-export function SlotFormScreen({ route, navigation }: ScreenProps<'SlotForm'>): ReactNode {
+export function SlotFormScreen({ route }: ScreenProps<'SlotForm'>): ReactNode {
   const { t } = useTranslation(['schedule', 'common']);
   const { formatHour, formatWeekday } = useLessonFormatter();
   const { classId, className, examTrack, weekday, hour, times, slot } = route.params;
@@ -34,20 +33,14 @@ export function SlotFormScreen({ route, navigation }: ScreenProps<'SlotForm'>): 
     appliesTimesToWeek: false,
   });
   const { field: weekField } = useController({ control: form.control, name: 'appliesTimesToWeek' });
-  const { discardSheet, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheet, closeForm } = useFormOutcome(form);
   const createSlot = useCreateSlot();
   const updateSlot = useUpdateSlot();
   const deleteSlot = useDeleteSlot();
   const { error, isPending } = slot ? updateSlot : createSlot;
 
-  function closeForm(toastText: string): void {
-    allowExit();
-    showToast(toastText);
-    navigation.goBack();
-  }
-
   const submitForm = form.handleSubmit((fields) => {
-    const options = { onSuccess: () => closeForm(t('common:saved')) };
+    const options = { onSuccess: () => closeForm() };
     if (slot) updateSlot.mutate({ params: { slotId: slot.id }, body: fields }, options);
     else createSlot.mutate({ body: { ...fields, id: newSlotId, classId, weekday, hour } }, options);
   });
@@ -58,7 +51,10 @@ export function SlotFormScreen({ route, navigation }: ScreenProps<'SlotForm'>): 
       message={t('form.deleteMessage')}
       isBusy={deleteSlot.isPending}
       onConfirm={() =>
-        deleteSlot.mutate({ params: { slotId: slot.id } }, { onSuccess: () => closeForm(t('form.deleted')) })
+        deleteSlot.mutate(
+          { params: { slotId: slot.id } },
+          { onSuccess: () => closeForm({ toastText: t('form.deleted') }) },
+        )
       }
     />
   );

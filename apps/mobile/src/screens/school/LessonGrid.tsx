@@ -6,27 +6,28 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { Row } from '../../components/Layout';
 import { useCurrentTime, useToday } from '../../hooks/useTurkeyClock';
 import type { ColorName } from '../../theme/colors';
-import { SPACING } from '../../theme/metrics';
 import { joinDetails } from '../../utils/joinDetails';
 import { EmptyGridTile, GridTile, GridTileText } from '../schedule/GridTile';
 import { useLessonFormatter } from '../schedule/useLessonFormatter';
 import { WeekGrid } from '../schedule/WeekGrid';
-import { ATTENDANCE_STATES, getAttendanceState, STATE_APPEARANCES } from './attendanceAppearance';
+import { getAttendanceState, STATE_APPEARANCES, STATE_ICON_SIZE } from './attendanceAppearance';
 import { useOpenLesson } from './useOpenLesson';
 
 const CLASS_COLORS: ColorName[] = ['blue', 'teal', 'violet', 'amber', 'pink', 'cyan'];
-const STATE_ICON_SIZE = 14;
 
-function LessonTile({ lesson, color }: { lesson: LessonSummary; color?: ColorName }): ReactNode {
+interface LessonTileProps {
+  lesson: LessonSummary;
+  color?: ColorName;
+  isCurrent: boolean;
+}
+
+function LessonTile({ lesson, color, isCurrent }: LessonTileProps): ReactNode {
   const { t } = useTranslation('school');
   const { abbreviateSubject, formatLessonDate, formatLessonTitle } = useLessonFormatter();
   const openLesson = useOpenLesson();
-  const isCurrent = getLessonPhase(lesson, useToday(), useCurrentTime()) === 'current';
   const state = getAttendanceState(lesson);
   const appearance = state && STATE_APPEARANCES[state];
   const icon = isCurrent && !lesson.batch ? Clock : appearance?.icon;
@@ -54,26 +55,6 @@ function LessonTile({ lesson, color }: { lesson: LessonSummary; color?: ColorNam
   );
 }
 
-export function StateLegend(): ReactNode {
-  const { t } = useTranslation('school');
-  return (
-    <Row justify="center" isWrapping style={styles.legend}>
-      {ATTENDANCE_STATES.map((state) => (
-        <Row key={state} gap="xs">
-          <Icon
-            icon={STATE_APPEARANCES[state].icon}
-            color={STATE_APPEARANCES[state].tone}
-            size={STATE_ICON_SIZE}
-          />
-          <AppText variant="tiny" color="onSurfaceMuted">
-            {t(`states.${state}`)}
-          </AppText>
-        </Row>
-      ))}
-    </Row>
-  );
-}
-
 /** A teacher's week, from the first hour that has a lesson to the last. */
 export function LessonGrid({
   weekStart,
@@ -82,6 +63,8 @@ export function LessonGrid({
   weekStart: string;
   lessons: LessonSummary[];
 }): ReactNode {
+  const today = useToday();
+  const currentTime = useCurrentTime();
   const usedHours = lessons.map((lesson) => lesson.hour);
   const hours = LESSON_HOURS.filter(
     (hour) => hour >= Math.min(...usedHours) && hour <= Math.max(...usedHours),
@@ -96,6 +79,7 @@ export function LessonGrid({
       <LessonTile
         key={lesson.slotId}
         lesson={lesson}
+        isCurrent={getLessonPhase(lesson, today, currentTime) === 'current'}
         color={CLASS_COLORS[classNames.indexOf(lesson.className) % CLASS_COLORS.length]}
       />
     ));
@@ -106,5 +90,4 @@ export function LessonGrid({
 
 const styles = StyleSheet.create({
   stateIcon: { height: STATE_ICON_SIZE },
-  legend: { columnGap: SPACING.md, rowGap: SPACING.xs },
 });

@@ -14,7 +14,8 @@ import { QueryView } from '../../components/states/QueryView';
 import { useLessons } from '../../hooks/queries/useLessons';
 import { useToday } from '../../hooks/useTurkeyClock';
 import { getAttendanceState, STATE_APPEARANCES } from './attendanceAppearance';
-import { LessonGrid, StateLegend } from './LessonGrid';
+import { LessonGrid } from './LessonGrid';
+import { StateLegend } from './StateLegend';
 import { useOpenLesson } from './useOpenLesson';
 
 /** Counts the week's lessons in `state`, and opens the first of them. */
@@ -41,11 +42,17 @@ function StateNotice({
 
 export function TeacherScheduleScreen(): ReactNode {
   const { t } = useTranslation(['school', 'common']);
-  const today = useToday();
+  const currentWeekStart = getWeekStart(useToday());
   const [selectedWeekStart, setSelectedWeekStart] = useState<string>();
-  const weekStart = selectedWeekStart ?? getWeekStart(today);
+  const weekStart = selectedWeekStart ?? currentWeekStart;
   const lessonsQuery = useLessons(weekStart, WEEKDAY_COUNT);
-  const weekSwitcher = <WeekSwitcher weekStart={weekStart} onChange={setSelectedWeekStart} />;
+
+  // Without a selection, the tab moves on to the new week on Monday.
+  function selectWeek(newWeekStart: string): void {
+    setSelectedWeekStart(newWeekStart === currentWeekStart ? undefined : newWeekStart);
+  }
+
+  const weekSwitcher = <WeekSwitcher weekStart={weekStart} onChange={selectWeek} />;
   return (
     <Screen header={<TabHeader title={t('common:tabs.schedule')} action={weekSwitcher} />}>
       <QueryView query={lessonsQuery} skeleton={['tiles', 'tiles', 'tiles', 'tiles']}>

@@ -11,6 +11,8 @@ export type AttendanceState = BatchStatus | 'missing';
 
 export const ATTENDANCE_STATES: AttendanceState[] = ['submitted', 'missing', 'approved', 'rejected'];
 
+export const STATE_ICON_SIZE = 14;
+
 export const STATE_APPEARANCES: Record<AttendanceState, { tone: Tone; icon: LucideIcon }> = {
   submitted: { tone: 'neutral', icon: Hourglass },
   missing: { tone: 'warning', icon: CircleDashed },

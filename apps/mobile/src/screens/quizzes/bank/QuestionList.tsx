@@ -32,6 +32,8 @@ export function QuestionList({ filter, renderQuestion, onCreate, header }: Quest
     <QueryView query={questionsQuery} skeleton={['rows']}>
       {(questions) => (
         <ScreenList
+          // A new filter starts at the top of the list.
+          key={[filter.subjectId, filter.topicId, search].join()}
           items={questions}
           layout="cards"
           getKey={(question) => question.id}

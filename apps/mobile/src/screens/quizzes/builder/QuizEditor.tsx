@@ -61,7 +61,9 @@ export function QuizEditor({
   }
 
   function showSaveError(error: Error): void {
-    if (!hasErrorCode(error, 'invalid_due_time')) return showErrorToast(error);
+    // The due time's field can be below the visible part of its step, so its error needs the toast too.
+    showErrorToast(error);
+    if (!hasErrorCode(error, 'invalid_due_time')) return;
     form.setError('dueAt', { message: getErrorText(error) });
     setStep('assignment');
   }

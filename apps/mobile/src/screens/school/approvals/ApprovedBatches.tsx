@@ -30,7 +30,7 @@ export function ApprovedBatches(): ReactNode {
           />
         )}
       </Column>
-      <BatchList status="approved" classId={classId} search={search} />
+      <BatchList key={classId} status="approved" classId={classId} search={search} />
     </>
   );
 }

@@ -57,7 +57,8 @@ function RejectionForm({ summary, onClose }: RejectionFormProps): ReactNode {
       <Button
         variant="destructive"
         label={t('approvals.reject')}
-        isBusy={rejectBatch.isPending}
+        // The button stays on screen during the closing animation.
+        isBusy={rejectBatch.isPending || rejectBatch.isSuccess}
         onPress={submitForm}
       />
     </>

@@ -6,7 +6,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
+import { useFormOutcome } from '../../../components/forms/useFormOutcome';
 import { StackHeader } from '../../../components/headers/StackHeader';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
@@ -14,10 +14,9 @@ import { useCreateHomework, useUpdateHomework } from '../../../hooks/queries/use
 import { useClientId } from '../../../hooks/useClientId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../../navigation/routes';
-import { showToast } from '../../../utils/toast';
 import { SaveFooter } from '../SaveFooter';
 
-export function HomeworkFormScreen({ route, navigation }: ScreenProps<'HomeworkForm'>): ReactNode {
+export function HomeworkFormScreen({ route }: ScreenProps<'HomeworkForm'>): ReactNode {
   const { t } = useTranslation(['school', 'common']);
   const { slotId, date, homework } = route.params;
   const newHomeworkId = useClientId();
@@ -26,20 +25,17 @@ export function HomeworkFormScreen({ route, navigation }: ScreenProps<'HomeworkF
     homework ?? { title: '', details: '', dueDate: addDaysToDate(date, WEEKDAY_COUNT) },
   );
   const dueDate = useController({ control: form.control, name: 'dueDate' });
-  const { discardSheet, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheet, saveCallbacks } = useFormOutcome(form, { due_before_lesson: 'dueDate' });
   const createHomework = useCreateHomework();
   const updateHomework = useUpdateHomework();
 
-  function closeForm(): void {
-    allowExit();
-    showToast(t('common:saved'));
-    navigation.goBack();
-  }
-
   const submitForm = form.handleSubmit((fields) => {
-    const options = { onSuccess: closeForm };
-    if (homework) updateHomework.mutate({ params: { homeworkId: homework.id }, body: fields }, options);
-    else createHomework.mutate({ params: { slotId, date }, body: { ...fields, id: newHomeworkId } }, options);
+    if (homework) updateHomework.mutate({ params: { homeworkId: homework.id }, body: fields }, saveCallbacks);
+    else
+      createHomework.mutate(
+        { params: { slotId, date }, body: { ...fields, id: newHomeworkId } },
+        saveCallbacks,
+      );
   });
 
   return (

@@ -5,9 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { StackedBar } from '../../../components/charts/Bars';
 import { IconButton } from '../../../components/IconButton';
 import { Column, Row } from '../../../components/Layout';
+import { ProgressCard } from '../../../components/ProgressCard';
 import { useInstantFormatter } from '../../../hooks/useInstantFormatter';
 
 export function HomeworkSummary({ homework }: { homework: HomeworkDetail }): ReactNode {
@@ -23,20 +23,11 @@ export function HomeworkSummary({ homework }: { homework: HomeworkDetail }): Rea
     });
   return (
     <>
-      <Card variant="summary" gap="xs">
-        <Row gap="xs" align="baseline">
-          <AppText variant="display" color="onInverse">
-            {doneBy.length}
-          </AppText>
-          <AppText color="onInverseMuted">{t('homework.doneOutOf', { total: students.length })}</AppText>
-        </Row>
-        <StackedBar
-          segments={[
-            { value: doneBy.length, color: 'highlight' },
-            { value: students.length - doneBy.length, color: 'outline' },
-          ]}
-        />
-      </Card>
+      <ProgressCard
+        doneCount={doneBy.length}
+        totalCount={students.length}
+        caption={t('homework.doneOutOf', { total: students.length })}
+      />
       <Card gap="sm">
         <Row gap="md">
           <Column isFlexible>

@@ -25,7 +25,7 @@ interface RosterProps {
 function MarkTotals({ lesson, draft }: RosterProps): ReactNode {
   const entries = applyDraftMarks(lesson.roster, useStore(draft));
   return (
-    <Row gap="xs" isWrapping>
+    <Row gap="xs" isFlexible isWrapping>
       {ATTENDANCE_MARKS.map((mark) => {
         const count = entries.filter((entry) => entry.mark === mark).length;
         return (mark !== 'excused' || count > 0) && <MarkBadge key={mark} mark={mark} count={count} />;
@@ -59,7 +59,7 @@ export function Roster({ lesson, draft }: RosterProps): ReactNode {
   const header = (
     <>
       {batch && <BatchNotice batch={batch} />}
-      <Row gap="sm" justify="space-between" isWrapping>
+      <Row gap="sm">
         <MarkTotals lesson={lesson} draft={draft} />
         {previousHour && batch?.status !== 'approved' && (
           <PillButton

@@ -6,6 +6,20 @@ const MAX_TOPICS_PER_SECTION = 8;
 const QUESTIONS_PER_TOPIC = 3;
 const WRONG_SHARE_OF_MISSES = 0.7;
 
+/** Added to every student's success probability in a topic, or else in its subject. */
+const DIFFICULTY_OFFSETS: Record<string, number> = {
+  lgs_religion: 0.2,
+  lgs_history: 0.08,
+  lgs_turkish: 0.06,
+  lgs_math: -0.08,
+  lgs_math_square_roots: -0.36,
+  lgs_science_pressure: -0.22,
+  tyt_turkish: 0.08,
+  tyt_math: -0.1,
+  tyt_physics: -0.2,
+  ayt_math: -0.14,
+};
+
 export interface Simulation {
   studentIndex: number;
   /** The probability of a correct answer in an average topic. */
@@ -38,7 +52,9 @@ function simulateSection({ subjectId, questionCount }: ExamSection, simulation: 
     const topicQuestionCount = Math.floor((questionCount + topicIndex) / topics.length);
     const counts = simulateAnswers(
       topicQuestionCount,
-      simulation.successProbability + topicOffset,
+      simulation.successProbability +
+        topicOffset +
+        (DIFFICULTY_OFFSETS[topic.id] ?? DIFFICULTY_OFFSETS[subjectId] ?? 0),
       simulation.generateRandom,
     );
     return { subjectId, topicId: topic.id, ...counts };

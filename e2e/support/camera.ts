@@ -1,6 +1,6 @@
 import path from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page, type Route } from '@playwright/test';
+import { findAxeViolations, findSmallTargets } from './accessibility';
 
 const OUTPUT_DIRECTORY = path.resolve(import.meta.dirname, '../../screenshots');
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
@@ -30,17 +30,8 @@ export function createCamera(
     });
   }
 
-  async function checkAccessibility(name: string) {
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      // These two rules concern keyboard focus in a browser, which a phone's scroll views and hidden tabs do not have.
-      .disableRules(['scrollable-region-focusable', 'aria-hidden-focus'])
-      .exclude('[aria-hidden="true"]')
-      .analyze();
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0].failureSummary} ${nodes[0].html.slice(0, 200)}`);
-    expect.soft(seriousViolations, `accessibility of ${area}/${name}`).toEqual([]);
+  async function checkTargetSizes(fileName: string) {
+    expect.soft(await findSmallTargets(page), `small touch targets in ${area}/${fileName}`).toEqual([]);
   }
 
   function setOffline(isOffline: boolean) {
@@ -55,7 +46,8 @@ export function createCamera(
     await expect(skeleton).toHaveCount(0);
     if (locale === 'en') return;
     await saveImage(name);
-    await checkAccessibility(name);
+    expect.soft(await findAxeViolations(page), `axe violations in ${area}/${name}`).toEqual([]);
+    await checkTargetSizes(name);
   }
 
   /** A screen's content, and the same in dark, at 320 points, offline and in English. */
@@ -67,6 +59,7 @@ export function createCamera(
     await page.emulateMedia({ colorScheme: 'light' });
     await page.setViewportSize(NARROW_VIEWPORT);
     await saveImage(`${name}.narrow`);
+    await checkTargetSizes(`${name}.narrow`);
     await page.setViewportSize(DEFAULT_VIEWPORT);
     await setOffline(true);
     await saveImage(`${name}.offline`);

@@ -34,6 +34,8 @@ export function createPhone(page: Page) {
     /** Starts the app signed in as a test login, or signed out. */
     async openApp(login: TestLoginName | null, locale = 'en') {
       await page.goto(`/app.html?login=${login}&locale=${locale}`);
+      // The page is blank until the sign-in request has finished.
+      await page.getByRole('button').first().waitFor();
     },
 
     /** Presses the button that opens the document picker, and picks a file from `dev/samples`. */

@@ -14,8 +14,10 @@ import { SignedInApp } from './navigation/SignedInApp';
 import { SignedOutApp } from './navigation/SignedOutApp';
 import { createAppServices } from './services/appServices';
 import type { PlatformServices } from './services/platformServices';
+import { deleteQueryCache } from './services/queryPersistence';
 import { useSessionStore } from './store/sessionStore';
 import { useTheme } from './theme/useTheme';
+import { showErrorToast } from './utils/toast';
 
 function SessionSwitch(): ReactNode {
   const services = useServices();
@@ -42,12 +44,19 @@ function SessionSwitch(): ReactNode {
 export function App({ services }: { services: PlatformServices }): ReactNode {
   const [appServices] = useState(() => createAppServices(services));
   const { colorScheme } = useTheme();
+
+  // A cached response that crashes a screen is rendered before it can be refetched, so every retry would fail.
+  function discardQueryCache(): void {
+    const { user } = useSessionStore.getState();
+    if (user) deleteQueryCache(services.storage, user.id).catch(showErrorToast);
+  }
+
   return (
     <ServicesContext value={appServices}>
       <GestureHandlerRootView>
         <KeyboardProvider>
           <StatusBar barStyle={colorScheme === 'dark' ? 'light-content' : 'dark-content'} />
-          <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onReset={discardQueryCache}>
             <SessionSwitch />
           </ErrorBoundary>
           <FormToolbar />

@@ -2,6 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import { useSessionStore } from '../store/sessionStore';
 import type { KeyValueStorage, PlatformServices } from './platformServices';
+import { serializeQueryCache } from './serializeQueryCache';
 
 function getCacheKey(userId: string): string {
   return `query-cache:${userId}`;
@@ -20,7 +21,11 @@ export function createPersistOptions(
     },
   };
   return {
-    persister: createAsyncStoragePersister({ storage: userStorage, key: getCacheKey(userId) }),
+    persister: createAsyncStoragePersister({
+      storage: userStorage,
+      key: getCacheKey(userId),
+      serialize: serializeQueryCache,
+    }),
     maxAge: Infinity,
     buster: deviceInfo.appVersion,
     dehydrateOptions: {

@@ -22,14 +22,25 @@ export interface SessionManager {
   signOut: () => Promise<void>;
 }
 
+/** Returns `null` for a malformed secret, which would otherwise fail every app start. */
+function parseTokens(secret: string): TokenPair | null {
+  try {
+    return tokenPairSchema.parse(JSON.parse(secret));
+  } catch {
+    return null;
+  }
+}
+
 export function createSessionManager({ httpClient, secureStore, storage }: PlatformServices): SessionManager {
   let tokens: TokenPair | null = null;
   let pendingRefresh: Promise<void> | null = null;
 
   async function saveSession({ user, ...newTokens }: Session): Promise<void> {
-    await secureStore.writeSecret(JSON.stringify(newTokens));
+    // The server has rotated the old tokens, so the new ones are kept even if the keychain write fails.
     tokens = newTokens;
-    useSessionStore.setState({ user });
+    await secureStore.writeSecret(JSON.stringify(newTokens));
+    // The user may have signed out during the write.
+    if (tokens === newTokens) useSessionStore.setState({ user });
   }
 
   async function clearSession(): Promise<void> {
@@ -43,8 +54,8 @@ export function createSessionManager({ httpClient, secureStore, storage }: Platf
     await hydrateStores(storage);
     // The iOS keychain survives a reinstall; without a stored user, its tokens are discarded.
     const secret = useSessionStore.getState().user && (await secureStore.readSecret());
-    if (secret) tokens = tokenPairSchema.parse(JSON.parse(secret));
-    else await clearSession();
+    tokens = secret ? parseTokens(secret) : null;
+    if (!tokens) await clearSession();
   }
 
   async function requestNewTokens(): Promise<void> {

@@ -13,7 +13,7 @@ export const account = defineTranslations({
       enabled: 'Telefonda da gösterilir',
       disabled: 'Yalnızca uygulamada listelenir',
       undetermined: 'Bildirimler için telefonda izin verin',
-      denied: 'Telefon izin vermiyor. Sistem ayarlarını açın',
+      denied: 'Bildirim izni kapalı. Sistem ayarlarını açın',
     },
     password: {
       title: 'Şifreyi değiştir',
@@ -71,7 +71,7 @@ export const account = defineTranslations({
   trInformal: {
     notifications: {
       undetermined: 'Bildirimler için telefonda izin ver',
-      denied: 'Telefon izin vermiyor. Sistem ayarlarını aç',
+      denied: 'Bildirim izni kapalı. Sistem ayarlarını aç',
     },
     privacy: accountPrivacy.trInformal,
   },
@@ -86,7 +86,7 @@ export const account = defineTranslations({
       enabled: 'Also shown on the phone',
       disabled: 'Only listed in the app',
       undetermined: 'Allow notifications on this phone',
-      denied: 'The phone blocks them. Open system settings',
+      denied: 'Notifications are blocked. Open system settings',
     },
     password: {
       title: 'Change password',

@@ -22,8 +22,8 @@ export const accountPrivacy = defineTranslations({
       text: 'Koç sohbetini uygulamada yalnızca öğrenci görür. Yapay zekâ hizmetine soru, sınav türü ve en zayıf beş konu gider. Öğrencinin ve velilerinin tam adları, e-posta adresleri ve telefon numaraları sorudan çıkarılır.',
     },
     messages: {
-      title: 'İletiler',
-      text: 'E-posta, anlık bildirim ve WhatsApp iletileri, kurumun seçtiği gönderim hizmetlerinden geçer. Velilere anlık bildirim ve WhatsApp iletisi yalnızca kurum izin verirse gönderilir.',
+      title: 'Mesajlar',
+      text: 'E-posta, anlık bildirim ve WhatsApp mesajları, kurumun seçtiği gönderim hizmetlerinden geçer. Velilere anlık bildirim ve WhatsApp mesajı yalnızca kurum izin verirse gönderilir.',
     },
     phone: {
       title: 'Bu telefonda',

@@ -40,12 +40,12 @@ export const coach = defineTranslations({
     typing: 'The coach is typing',
     senders: { user: 'You', assistant: 'Coach' },
     empty: {
-      title: 'Ask where you are stuck',
+      title: 'Stuck on something?',
       message:
         'I explain topics and suggest what to study. I am an AI and can be wrong. Only you can see this chat in the app.',
     },
     failures: {
-      limit: "You have used today's {{dailyLimit}} questions. They renew at midnight.",
+      limit: "You have used today's {{dailyLimit}} questions. The limit resets at midnight.",
       too_long: 'A question can have at most {{maxLength}} characters. Shorten it.',
       invalid_input: 'The question contains an unsupported character.',
       busy: 'The coach is busy. This question was not counted.',

@@ -37,7 +37,7 @@ export const notifications = defineTranslations({
         'Tüm kuruma, velilere ya da tek bir sınıfa duyuru gönderin; kaç kişinin okuduğunu burada görün.',
       delete: 'Duyuruyu sil',
       deleteMessage:
-        'Duyuru, alıcıların bildirim listesinden de silinir. Telefonlara ulaşmış iletiler geri alınamaz.',
+        'Duyuru, alıcıların bildirim listesinden de silinir. Telefonlara ulaşmış mesajlar geri alınamaz.',
       deleted: 'Duyuru silindi',
     },
     form: {
@@ -65,7 +65,7 @@ export const notifications = defineTranslations({
       },
       attemptCount: '{{count}} kez denendi',
       retryNote:
-        'Her ileti en fazla {{count}} kez denenir. Alıcılar bu bildirimleri uygulamada yine de görür.',
+        'Her gönderim en fazla {{count}} kez denenir. Alıcılar bu bildirimleri uygulamada yine de görür.',
       setupNote:
         'Gönderim servisi kurulmadığı için bu bildirimler yalnızca uygulamada göründü. Kurulum için sunucu yöneticinize başvurun.',
       emptyTitle: 'İletilemeyen bildirim yok',

@@ -10,7 +10,7 @@ export const people = defineTranslations({
     languages: { tr: 'Türkçe', en: 'İngilizce' },
     addUser: 'Kişi ekle',
     editUser: 'Kişiyi düzenle',
-    importRoster: 'Listeden aktar',
+    importRoster: 'Öğrenci listesi yükle',
     list: {
       searchPlaceholder: 'Ad, numara, telefon',
       filter: 'Filtrele',

@@ -98,6 +98,15 @@ describe('manual entry', () => {
   });
 });
 
+test('the ranks switch shows its new value while it is being saved', async () => {
+  const server = createServer();
+  server.setResponse(examRoutes.getExam, EXAM);
+  server.setResponse(examRoutes.updateExam, () => new Promise(() => {}));
+  await renderScreen(server, 'ExamOverview', { examId: EXAM.id });
+  await pressControl('switch', 'Publish ranks');
+  expect(await screen.findByRole('switch', { name: 'Publish ranks', checked: true })).toBeOnTheScreen();
+});
+
 describe('exam form', () => {
   test("creates an exam with the chosen type's sections", async () => {
     const server = createServer();

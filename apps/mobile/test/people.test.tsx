@@ -149,6 +149,17 @@ describe('student selection', () => {
     ]);
   });
 
+  test('moves the students once when a class is tapped twice', async () => {
+    const server = createServer();
+    server.setResponse(classRoutes.moveStudents, () => new Promise(() => {}));
+    await renderScreen(server, 'StudentSelection', {});
+    await pressButton(/Select all/);
+    await pressButton('Move');
+    await pressControl('radio', /YKS · 2 students/);
+    await pressControl('radio', /YKS · 2 students/);
+    expect(server.getRequests(classRoutes.moveStudents)).toHaveLength(1);
+  });
+
   test('says how many students a deactivation affects', async () => {
     await renderScreen(createServer(), 'StudentSelection', {});
     await pressControl('checkbox', /Berk Çelik/);

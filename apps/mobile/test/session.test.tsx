@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { authRoutes } from '@netrota/core/api/auth';
 import { resultRoutes } from '@netrota/core/api/results';
 import { createFakePhone } from './support/fakePhone';
@@ -53,6 +54,25 @@ describe('sign-in', () => {
     server.setError(authRoutes.login, 'invalid_credentials');
     await submitSignIn(server);
     expect(await screen.findByText('Wrong e-mail or password.')).toBeOnTheScreen();
+  });
+
+  test('announces a refusal to the screen reader', async () => {
+    const server = createInMemoryServer(STUDENT);
+    server.setError(authRoutes.login, 'too_many_attempts');
+    await submitSignIn(server);
+    await screen.findByText(/Too many attempts/);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Too many attempts. Try again in 15 minutes.',
+    );
+  });
+
+  test('ignores the return key while the request is pending', async () => {
+    const server = createInMemoryServer(STUDENT);
+    server.setResponse(authRoutes.login, () => new Promise(() => {}));
+    await submitSignIn(server);
+    await screen.findByRole('button', { name: 'Sign in', busy: true });
+    await act(async () => fireEvent(screen.getByLabelText('Password'), 'submitEditing'));
+    expect(server.getRequests(authRoutes.login)).toHaveLength(1);
   });
 
   test('signs in with the retry that follows a timeout', async () => {
@@ -112,6 +132,26 @@ describe('tokens', () => {
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
   });
 
+  test('opens sign-in when the keychain holds a malformed secret', async () => {
+    const app = await renderApp(createInMemoryServer(STUDENT));
+    app.keychain.secret = '{"accessToken":';
+    await app.restartApp();
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('stays signed out when a keychain write finishes after the sign-out', async () => {
+    const server = createServerWithResult();
+    const { services } = await renderApp(server);
+    let finishWrite: () => void;
+    services.secureStore.writeSecret = () => new Promise((resolve) => (finishWrite = resolve));
+    server.expireAccessToken();
+    await pressControl('tab', 'Exams');
+    await pressControl('tab', 'Home');
+    await pressDrawerItem('Sign out');
+    await act(async () => finishWrite());
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
   test('clears a keychain that an earlier installation left', async () => {
     const server = createInMemoryServer(STUDENT);
     const phone = createFakePhone(server);
@@ -138,6 +178,23 @@ describe('cache', () => {
     await app.restartApp();
     await pressControl('tab', 'Exams');
     expect(await screen.findByText('You do not have access to this.')).toBeOnTheScreen();
+  });
+
+  test('recovers with a retry from a cached response that crashes its screen', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const { services, restartApp } = await cacheResultList(createServerWithResult());
+    const { getItem } = services.storage;
+    services.storage.getItem = async (key) =>
+      (await getItem(key))?.replace('"Exam 1"', '{"invalid":1}') ?? null;
+    await restartApp();
+    await advanceTime(100);
+    await pressControl('tab', 'Exams');
+    await screen.findByText('Something went wrong');
+    await advanceTime(2000);
+    await pressButton('Try again');
+    await pressControl('tab', 'Exams');
+    expect(await screen.findByText('Exam 1')).toBeOnTheScreen();
+    consoleError.mockRestore();
   });
 
   test("leaves none of the user's data on the phone after sign-out", async () => {

@@ -5,6 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
 import type { Tone } from '../theme/colors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
@@ -27,6 +28,8 @@ interface NoticeProps {
 
 export function Notice({ text, tone = 'neutral', onPress }: NoticeProps): ReactNode {
   const { colors } = useTheme();
+  const isAlert = tone === 'error' && !onPress;
+  useScreenReaderAlert(isAlert ? text : null);
   const style = [styles.notice, { backgroundColor: colors[`${tone}Fill`] }];
   const content = (
     <>
@@ -38,7 +41,7 @@ export function Notice({ text, tone = 'neutral', onPress }: NoticeProps): ReactN
   );
   if (!onPress)
     return (
-      <View role={tone === 'error' ? 'alert' : undefined} style={style}>
+      <View role={isAlert ? 'alert' : undefined} style={style}>
         {content}
       </View>
     );

@@ -27,14 +27,21 @@ export function getIssueText(issue: z.core.$ZodRawIssue): string {
   return i18n.t(isEmailIssue ? 'validation.email' : 'validation.invalid');
 }
 
+export function findErrorField<Field extends string>(
+  error: unknown,
+  fieldsByCode: Partial<Record<RequestErrorCode, Field>>,
+): Field | undefined {
+  const [, field] =
+    Object.entries(fieldsByCode).find(([code]) => error instanceof RequestError && error.code === code) ?? [];
+  return field;
+}
+
 /** Puts the text of a failed request under the field that its code concerns, or under `form`. */
 export function assignErrorText<Field extends string>(
   error: unknown,
   fieldsByCode: Partial<Record<RequestErrorCode, Field>>,
 ): Partial<Record<Field | 'form', string>> {
   const texts: Partial<Record<Field | 'form', string>> = {};
-  const [, field] =
-    Object.entries(fieldsByCode).find(([code]) => error instanceof RequestError && error.code === code) ?? [];
-  if (error) texts[field ?? 'form'] = getErrorText(error);
+  if (error) texts[findErrorField(error, fieldsByCode) ?? 'form'] = getErrorText(error);
   return texts;
 }

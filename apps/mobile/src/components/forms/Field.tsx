@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
+import { useScreenReaderAlert } from '../../hooks/useScreenReaderAlert';
 import { CONTROL_HEIGHT, RADII, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/useTheme';
 import { AppText } from '../AppText';
@@ -13,8 +14,9 @@ export interface FieldProps {
 }
 
 export function FieldError({ text }: { text: string }): ReactNode {
+  useScreenReaderAlert(text);
   return (
-    <Row accessible role="alert" aria-live="polite" gap="sm">
+    <Row accessible role="alert" gap="sm">
       <Icon icon={CircleAlert} color="error" size={16} />
       <AppText variant="caption" color="error" isFlexible>
         {text}

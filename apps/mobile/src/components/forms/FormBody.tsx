@@ -6,17 +6,19 @@ import { ScreenScroll } from '../screen/ScreenScroll';
 
 interface FormBodyProps {
   children: ReactNode;
+  /** Shown below the save button. */
+  note?: string;
   isSaving: boolean;
   onSave: () => unknown;
 }
 
 /** A screen's scrolling fields, with the save button below them. */
-export function FormBody({ children, isSaving, onSave }: FormBodyProps): ReactNode {
+export function FormBody({ children, note, isSaving, onSave }: FormBodyProps): ReactNode {
   const { t } = useTranslation();
   return (
     <>
       <ScreenScroll>{children}</ScreenScroll>
-      <ScreenFooter>
+      <ScreenFooter note={note}>
         <Button label={t('save')} isBusy={isSaving} onPress={onSave} />
       </ScreenFooter>
     </>

@@ -29,6 +29,7 @@ export function TextField({
     <Field label={label} hint={hint} error={error}>
       <TextBox
         aria-label={label}
+        accessibilityHint={error ?? hint}
         isInvalid={Boolean(error)}
         secureTextEntry={secureTextEntry && !isRevealed}
         trailing={revealButton}

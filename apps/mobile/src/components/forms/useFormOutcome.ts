@@ -2,8 +2,8 @@ import { CommonActions, useNavigation, type NavigationAction } from '@react-navi
 import type { ReactNode } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorText } from '../../i18n/errorText';
-import { RequestError, type RequestErrorCode } from '../../services/RequestError';
+import { findErrorField, getErrorText } from '../../i18n/errorText';
+import type { RequestErrorCode } from '../../services/RequestError';
 import { showErrorToast, showToast } from '../../utils/toast';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -38,8 +38,7 @@ export function useFormOutcome<Values extends FieldValues, Output>(
   };
 
   function showSaveError(error: Error): void {
-    const errorCode = error instanceof RequestError && error.code;
-    const [, field] = Object.entries(fieldsByCode).find(([code]) => code === errorCode) ?? [];
+    const field = findErrorField(error, fieldsByCode);
     if (field) form.setError(field, { message: getErrorText(error) }, { shouldFocus: true });
     else showErrorToast(error);
   }

@@ -6,9 +6,9 @@ import { KeyboardToolbar, useKeyboardState } from 'react-native-keyboard-control
 export function FormToolbar(): ReactNode {
   const { t } = useTranslation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  if (!isKeyboardVisible) return null;
+  // It stays mounted below the screen's edge: the focus event that enables its arrows precedes the keyboard.
   return (
-    <KeyboardToolbar>
+    <KeyboardToolbar aria-hidden={!isKeyboardVisible}>
       <KeyboardToolbar.Prev />
       <KeyboardToolbar.Next />
       <KeyboardToolbar.Done text={t('done')} />

@@ -26,8 +26,6 @@ export function ConfirmSheet({
   const { t } = useTranslation();
 
   function confirmAction(): void {
-    // The buttons stay on screen during the closing animation.
-    if (!sheetProps.isOpen) return;
     sheetProps.onClose();
     onConfirm();
   }

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,15 +31,18 @@ interface SheetProps extends SheetControl {
   hasOwnScroll?: boolean;
 }
 
-function SheetPanel({ title, children, footer, hasOwnScroll, onClose }: SheetProps): ReactNode {
+function SheetPanel({ title, children, footer, hasOwnScroll, isOpen, onClose }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <View
+      collapsable={false}
+      onAccessibilityEscape={onClose}
       style={[
         styles.panel,
+        !isOpen && styles.closing,
         {
           marginTop: insets.top + SPACING.xl,
           paddingBottom: Math.max(keyboardHeight, insets.bottom) + SPACING.md,
@@ -78,6 +81,12 @@ export function Sheet(props: SheetProps): ReactNode {
   const { hasLock, releaseLock } = useModalLock(isOpen);
   // react-native-modal treats a duration of 0 as its default.
   const duration = useReducedMotion() ? 1 : ANIMATION_DURATION_MS;
+
+  // The keyboard of the screen below would otherwise stay open and take half of the sheet's height.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
+
   if (!hasLock) return null;
   return (
     <Modal
@@ -113,5 +122,7 @@ const useStyles = createStyleHook((colors) => ({
     borderTopLeftRadius: RADII.summary,
     borderTopRightRadius: RADII.summary,
   },
+  // A second tap during the closing animation would repeat the sheet's action.
+  closing: { pointerEvents: 'none' },
   section: { paddingHorizontal: SPACING.lg },
 }));

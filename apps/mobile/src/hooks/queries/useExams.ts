@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { examRoutes, type ExamSummary } from '@netrota/core/api/exams';
 import { resultRoutes, type ResultDetail } from '@netrota/core/api/results';
 import type { ExamType } from '@netrota/core/domain/curriculum';
@@ -41,6 +41,12 @@ export function useCreateExam(): ApiMutation<typeof examRoutes.createExam> {
 
 export function useUpdateExam(): ApiMutation<typeof examRoutes.updateExam> {
   return useApiMutation(examRoutes.updateExam);
+}
+
+/** It stays pending until the exam is refetched, so that a control does not show the old state in between. */
+export function useUpdateExamVisibility(): ApiMutation<typeof examRoutes.updateExam> {
+  const queryClient = useQueryClient();
+  return useApiMutation(examRoutes.updateExam, { onSuccess: () => queryClient.invalidateQueries() });
 }
 
 export function useDeleteExam(): ApiMutation<typeof examRoutes.deleteExam> {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { authRoutes, MIN_PASSWORD_LENGTH } from '@netrota/core/api/auth';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { ACCOUNT_CODE_INPUT, EMAIL_INPUT, NEW_PASSWORD_INPUT } from '../../components/forms/inputPresets';
 import { StackHeader } from '../../components/headers/StackHeader';
@@ -28,7 +29,7 @@ export function ActivationScreen({ route }: ScreenProps<'Activation'>): ReactNod
     invite_email_mismatch: 'email',
     email_taken: 'email',
   });
-  const submitForm = (): void => void form.handleSubmit((body) => activation.mutate({ body }))();
+  const submitForm = createSubmitHandler(form, activation, (body) => activation.mutate({ body }));
 
   return (
     <Screen header={<StackHeader title={t('activation.title')} />}>

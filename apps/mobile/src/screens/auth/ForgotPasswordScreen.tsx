@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { accountRoutes } from '@netrota/core/api/account';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { EMAIL_INPUT } from '../../components/forms/inputPresets';
 import { StackHeader } from '../../components/headers/StackHeader';
@@ -22,7 +23,7 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotP
   const { t } = useTranslation('auth');
   const form = useSchemaForm(accountRoutes.requestPasswordReset.body, { email: route.params.email ?? '' });
   const resetRequest = useRequestPasswordReset();
-  const submitForm = form.handleSubmit((body) =>
+  const submitForm = createSubmitHandler(form, resetRequest, (body) =>
     resetRequest.mutate(
       { body },
       { onSuccess: () => navigation.navigate('ResetPassword', { recipientEmail: body.email }) },
@@ -44,7 +45,7 @@ export function ForgotPasswordScreen({ route, navigation }: ScreenProps<'ForgotP
           name="email"
           label={t('email')}
           returnKeyType="send"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={submitForm}
         />
         {resetRequest.error && <Notice tone="error" text={getErrorText(resetRequest.error)} />}
         <Button label={t('forgotPassword.submit')} isBusy={resetRequest.isPending} onPress={submitForm} />

@@ -4,6 +4,7 @@ import { accountRoutes } from '@netrota/core/api/account';
 import { MIN_PASSWORD_LENGTH } from '@netrota/core/api/auth';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { ACCOUNT_CODE_INPUT, NEW_PASSWORD_INPUT } from '../../components/forms/inputPresets';
 import { StackHeader } from '../../components/headers/StackHeader';
@@ -21,7 +22,7 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
   const form = useSchemaForm(accountRoutes.resetPassword.body, { code, password: '' });
   const passwordReset = useResetPassword();
   const errorTexts = assignErrorText(passwordReset.error, { invalid_code: 'code', code_expired: 'code' });
-  const submitForm = (): void => void form.handleSubmit((body) => passwordReset.mutate({ body }))();
+  const submitForm = createSubmitHandler(form, passwordReset, (body) => passwordReset.mutate({ body }));
 
   return (
     <Screen header={<StackHeader title={t('reset.title')} />}>

@@ -5,6 +5,7 @@ import { authRoutes } from '@netrota/core/api/auth';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { Button } from '../../components/Button';
+import { createSubmitHandler } from '../../components/forms/createSubmitHandler';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { EMAIL_INPUT, PASSWORD_INPUT } from '../../components/forms/inputPresets';
 import { Column } from '../../components/Layout';
@@ -27,7 +28,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const form = useSchemaForm(authRoutes.login.body, { email: '', password: '' });
   const signIn = useSignIn();
   const errorTexts = assignErrorText(signIn.error, { invalid_credentials: 'password' });
-  const submitForm = (): void => void form.handleSubmit((body) => signIn.mutate({ body }))();
+  const submitForm = createSubmitHandler(form, signIn, (body) => signIn.mutate({ body }));
   const canRetry = hasErrorCode(signIn.error, 'timeout', 'connection_needed');
   // This screen is the root of the signed-out stack, so it is mounted whenever a link can be opened.
   useAppLinks(({ action, code }) => navigation.navigate(SCREENS_BY_LINK_ACTION[action], { code }));

@@ -4,28 +4,22 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarRange from 'lucide-react-native/icons/calendar-range';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Megaphone from 'lucide-react-native/icons/megaphone';
-import Pencil from 'lucide-react-native/icons/pencil';
 import Send from 'lucide-react-native/icons/send';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Institution } from '@netrota/core/api/institution';
-import { AppText } from '../../components/AppText';
-import { Card, CardList } from '../../components/Card';
+import { CardList } from '../../components/Card';
 import { TabHeader } from '../../components/headers/TabHeader';
-import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
-import { Column, Row } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScroll } from '../../components/screen/ScreenScroll';
 import { SectionHeader } from '../../components/SectionHeader';
 import { QueryView } from '../../components/states/QueryView';
 import { useInstitution } from '../../hooks/queries/useInstitution';
-import { useToday } from '../../hooks/useTurkeyClock';
 import type { ColorName } from '../../theme/colors';
+import { InstitutionCard } from './InstitutionCard';
 import { InstitutionSwitches } from './InstitutionSwitches';
-import { containsDate } from './terms/containsDate';
 
 interface LinkRowProps {
   screenName:
@@ -44,32 +38,6 @@ function LinkRow({ screenName, icon, color }: LinkRowProps): ReactNode {
       leading={<IconTile icon={icon} color={color} />}
       onPress={() => navigation.navigate(screenName)}
     />
-  );
-}
-
-function InstitutionCard({ institution: { name, terms } }: { institution: Institution }): ReactNode {
-  const { t } = useTranslation('institution');
-  const navigation = useNavigation();
-  const today = useToday();
-  const currentTerm = terms.find((term) => containsDate(term, today));
-  return (
-    <Card variant="summary">
-      <Row gap="md">
-        <Column isFlexible gap="xs">
-          <AppText variant="heading" color="onInverse">
-            {name}
-          </AppText>
-          <AppText variant="caption" color="onInverseMuted">
-            {currentTerm?.name ?? t('terms.noCurrentTerm')}
-          </AppText>
-        </Column>
-        <IconButton
-          icon={Pencil}
-          accessibilityLabel={t('editName')}
-          onPress={() => navigation.navigate('InstitutionName', { name })}
-        />
-      </Row>
-    </Card>
   );
 }
 

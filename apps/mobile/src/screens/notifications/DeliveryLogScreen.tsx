@@ -1,6 +1,4 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import MessageCircle from 'lucide-react-native/icons/message-circle';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { UnsentDelivery } from '@netrota/core/api/notifications';
@@ -9,10 +7,7 @@ import {
   UNSENT_STATUSES,
   type UnsentStatus,
 } from '@netrota/core/domain/notifications';
-import { AppText } from '../../components/AppText';
 import { StackHeader } from '../../components/headers/StackHeader';
-import { IconTile } from '../../components/IconTile';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
@@ -20,39 +15,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
 import { useUnsentDeliveries } from '../../hooks/queries/useNotifications';
-import { useInstantFormatter } from '../../hooks/useInstantFormatter';
-import { joinDetails } from '../../utils/joinDetails';
-
-const CHANNEL_TILES = {
-  push: { icon: Smartphone, color: 'blue' },
-  whatsapp: { icon: MessageCircle, color: 'success' },
-} as const;
-
-function DeliveryRow({ delivery }: { delivery: UnsentDelivery }): ReactNode {
-  const { t } = useTranslation(['notifications', 'common']);
-  const { formatInstant } = useInstantFormatter();
-  const { channel, failureReason } = delivery;
-  return (
-    <ListRow
-      title={delivery.recipientName}
-      subtitle={joinDetails(t(`common:roles.${delivery.recipientRole}`), delivery.title)}
-      leading={<IconTile {...CHANNEL_TILES[channel]} />}
-    >
-      <AppText variant="label" color={failureReason ? 'error' : 'warning'}>
-        {joinDetails(
-          t(`deliveries.channels.${channel}`),
-          t(`deliveries.reasons.${failureReason ?? 'not_configured'}`),
-        )}
-      </AppText>
-      <AppText variant="caption">
-        {joinDetails(
-          formatInstant(delivery.attemptedAt),
-          failureReason && t('deliveries.attemptCount', { count: delivery.attemptCount }),
-        )}
-      </AppText>
-    </ListRow>
-  );
-}
+import { DeliveryRow } from './DeliveryRow';
 
 export function DeliveryLogScreen(): ReactNode {
   const { t } = useTranslation(['notifications', 'common']);

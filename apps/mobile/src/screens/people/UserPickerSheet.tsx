@@ -60,8 +60,6 @@ export function UserPickerSheet({
   const { t } = useTranslation('people');
 
   function selectUser(user: UserSummary): void {
-    // The rows stay on screen during the closing animation.
-    if (!isOpen) return;
     onClose();
     onSelect(user);
   }

@@ -1,19 +1,17 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Term } from '@netrota/core/api/institution';
 import { Button } from '../../components/Button';
+import { FormBody } from '../../components/forms/FormBody';
 import { SelectField } from '../../components/forms/SelectField';
-import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
-import { ScreenFooter } from '../../components/screen/ScreenFooter';
-import { ScreenScroll } from '../../components/screen/ScreenScroll';
+import { useFormOutcome } from '../../components/forms/useFormOutcome';
 import { ConfirmSheet } from '../../components/sheets/ConfirmSheet';
 import { useDeleteReportCard, useSaveReportCard } from '../../hooks/queries/useReportCards';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { showToast } from '../../utils/toast';
 import { GradeInputs } from './GradeInputs';
 import { reportCardDraftSchema, type ReportCardDraft } from './reportCardDraft';
 
@@ -26,34 +24,34 @@ interface ReportCardFormProps {
 
 export function ReportCardForm({ studentId, draft, selectableTerms }: ReportCardFormProps): ReactNode {
   const { t } = useTranslation(['reportCards', 'common']);
-  const navigation = useNavigation();
   const form = useSchemaForm(reportCardDraftSchema, draft);
-  const { discardSheet, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheet, closeForm } = useFormOutcome(form);
   const saveCard = useSaveReportCard();
   const deleteCard = useDeleteReportCard();
   const deleteSheet = useDisclosure();
 
-  function closeForm(toastText: string, termId?: string): void {
-    allowExit();
-    showToast(toastText);
-    navigation.dispatch(StackActions.popTo('ReportCards', { studentId, termId }, { merge: true }));
+  function returnToCards(toastText: string, termId?: string): void {
+    closeForm({
+      toastText,
+      action: StackActions.popTo('ReportCards', { studentId, termId }, { merge: true }),
+    });
   }
 
   function deleteStoredCard(): void {
     const params = { studentId, termId: draft.termId };
-    deleteCard.mutate({ params }, { onSuccess: () => closeForm(t('form.deleted')) });
+    deleteCard.mutate({ params }, { onSuccess: () => returnToCards(t('form.deleted')) });
   }
 
   const submitForm = form.handleSubmit(({ termId, grades }) =>
     saveCard.mutate(
       { params: { studentId, termId }, body: { grades } },
-      { onSuccess: () => closeForm(t('common:saved'), termId) },
+      { onSuccess: () => returnToCards(t('common:saved'), termId) },
     ),
   );
 
   return (
     <>
-      <ScreenScroll>
+      <FormBody note={t('form.visibilityNote')} isSaving={saveCard.isPending} onSave={submitForm}>
         {selectableTerms && (
           <Controller
             control={form.control}
@@ -79,10 +77,7 @@ export function ReportCardForm({ studentId, draft, selectableTerms }: ReportCard
             onPress={deleteSheet.onOpen}
           />
         )}
-      </ScreenScroll>
-      <ScreenFooter note={t('form.visibilityNote')}>
-        <Button label={t('common:save')} isBusy={saveCard.isPending} onPress={submitForm} />
-      </ScreenFooter>
+      </FormBody>
       <ConfirmSheet
         {...deleteSheet}
         title={t('form.delete')}

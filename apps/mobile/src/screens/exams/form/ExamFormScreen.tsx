@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -5,29 +6,26 @@ import { z } from 'zod';
 import { examFieldsSchema, sectionsSchema } from '@netrota/core/api/exams';
 import { EXAM_TYPES, type ExamType } from '@netrota/core/domain/curriculum';
 import { createDefaultSections } from '@netrota/core/domain/resultValidation';
-import { Button } from '../../../components/Button';
-import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { Field } from '../../../components/forms/Field';
+import { FormBody } from '../../../components/forms/FormBody';
+import { FormDateField } from '../../../components/forms/FormDateField';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
+import { useFormOutcome } from '../../../components/forms/useFormOutcome';
 import { StackHeader } from '../../../components/headers/StackHeader';
 import { Screen } from '../../../components/screen/Screen';
-import { ScreenFooter } from '../../../components/screen/ScreenFooter';
-import { ScreenScroll } from '../../../components/screen/ScreenScroll';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useCreateExam, useUpdateExam } from '../../../hooks/queries/useExams';
 import { useClientId } from '../../../hooks/useClientId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { useToday } from '../../../hooks/useTurkeyClock';
 import type { ScreenProps } from '../../../navigation/routes';
-import { showToast } from '../../../utils/toast';
 import { DeleteExamButton } from './DeleteExamButton';
 import { SectionsField } from './SectionsField';
 
 const examFormSchema = examFieldsSchema.extend({ type: z.enum(EXAM_TYPES), sections: sectionsSchema });
 
-export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): ReactNode {
-  const { t } = useTranslation(['exams', 'common']);
+export function ExamFormScreen({ route }: ScreenProps<'ExamForm'>): ReactNode {
+  const { t } = useTranslation('exams');
   const { exam, isForImport } = route.params;
   const today = useToday();
   const newExamId = useClientId();
@@ -36,7 +34,7 @@ export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): 
     exam ?? { title: '', publisher: '', date: today, type: 'LGS', sections: createDefaultSections('LGS') },
   );
   const examType = useWatch({ control: form.control, name: 'type' });
-  const { discardSheet, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheet, closeForm } = useFormOutcome(form);
   const createExam = useCreateExam();
   const updateExam = useUpdateExam();
 
@@ -46,9 +44,11 @@ export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): 
   }
 
   function openSavedExam({ id }: { id: string }): void {
-    allowExit();
-    showToast(t('common:saved'));
-    navigation.popTo(isForImport ? 'ResultImport' : 'ExamOverview', { examId: id });
+    closeForm({ action: StackActions.popTo(isForImport ? 'ResultImport' : 'ExamOverview', { examId: id }) });
+  }
+
+  function closeExamScreens(): void {
+    closeForm({ toastText: t('form.deleted'), action: StackActions.popToTop() });
   }
 
   const submitForm = form.handleSubmit(({ type, ...fields }) => {
@@ -61,11 +61,15 @@ export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): 
       header={
         <StackHeader
           title={t(exam ? 'edit' : 'create')}
-          action={exam && <DeleteExamButton exam={exam} onDeleted={allowExit} />}
+          action={exam && <DeleteExamButton exam={exam} onDeleted={closeExamScreens} />}
         />
       }
     >
-      <ScreenScroll>
+      <FormBody
+        note={exam ? undefined : t('draftNote')}
+        isSaving={createExam.isPending || updateExam.isPending}
+        onSave={submitForm}
+      >
         {!exam && (
           <Field label={t('form.type')}>
             <SegmentedControl
@@ -84,19 +88,7 @@ export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): 
           autoCapitalize="words"
         />
         <FormTextField form={form} name="publisher" label={t('form.publisher')} autoCapitalize="words" />
-        <Controller
-          control={form.control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateTimeField
-              mode="date"
-              label={t('form.date')}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormDateField form={form} name="date" label={t('form.date')} />
         <Controller
           control={form.control}
           name="sections"
@@ -109,14 +101,7 @@ export function ExamFormScreen({ route, navigation }: ScreenProps<'ExamForm'>): 
             />
           )}
         />
-      </ScreenScroll>
-      <ScreenFooter note={exam ? undefined : t('draftNote')}>
-        <Button
-          label={t('common:save')}
-          isBusy={createExam.isPending || updateExam.isPending}
-          onPress={submitForm}
-        />
-      </ScreenFooter>
+      </FormBody>
       {discardSheet}
     </Screen>
   );

@@ -11,7 +11,8 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { ExamActions } from './ExamActions';
 import { ExamSummaryCard } from './ExamSummaryCard';
 import { ParticipantList } from './ParticipantList';
-import { PublishFooter, RanksSwitch } from './PublishControls';
+import { PublishFooter } from './PublishFooter';
+import { RanksSwitch } from './RanksSwitch';
 
 /** An exam with its results and averages. Teachers read it; admins also edit and publish it. */
 export function ExamOverviewScreen({ route, navigation }: ScreenProps<'ExamOverview'>): ReactNode {

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { termFieldsSchema } from '@netrota/core/api/institution';
 import { DeleteButton } from '../../../components/DeleteButton';
-import { DateTimeField } from '../../../components/forms/DateTimeField';
 import { FormBody } from '../../../components/forms/FormBody';
+import { FormDateField } from '../../../components/forms/FormDateField';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { useFormOutcome } from '../../../components/forms/useFormOutcome';
 import { StackHeader } from '../../../components/headers/StackHeader';
@@ -13,8 +12,6 @@ import { useCreateTerm, useDeleteTerm, useUpdateTerm } from '../../../hooks/quer
 import { useClientId } from '../../../hooks/useClientId';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../../navigation/routes';
-
-const DATE_FIELD_NAMES = ['startDate', 'endDate'] as const;
 
 export function TermFormScreen({ route }: ScreenProps<'TermForm'>): ReactNode {
   const { t } = useTranslation('institution');
@@ -48,23 +45,8 @@ export function TermFormScreen({ route }: ScreenProps<'TermForm'>): ReactNode {
     <Screen header={<StackHeader title={t(termId ? 'terms.edit' : 'terms.add')} action={deleteButton} />}>
       <FormBody isSaving={createTerm.isPending || updateTerm.isPending} onSave={submitForm}>
         <FormTextField form={form} name="name" label={t('terms.name')} />
-        {DATE_FIELD_NAMES.map((name) => (
-          <Controller
-            key={name}
-            control={form.control}
-            name={name}
-            rules={{ deps: 'endDate' }}
-            render={({ field, fieldState }) => (
-              <DateTimeField
-                mode="date"
-                label={t(`terms.${name}`)}
-                value={field.value}
-                onChange={field.onChange}
-                error={fieldState.error?.message}
-              />
-            )}
-          />
-        ))}
+        <FormDateField form={form} name="startDate" dependentName="endDate" label={t('terms.startDate')} />
+        <FormDateField form={form} name="endDate" label={t('terms.endDate')} />
       </FormBody>
       {discardSheet}
     </Screen>

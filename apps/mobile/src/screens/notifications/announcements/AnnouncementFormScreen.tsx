@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { announcementTextSchema, type AnnouncementAudience } from '@netrota/core/api/announcements';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
+import { useFormOutcome } from '../../../components/forms/useFormOutcome';
 import { StackHeader } from '../../../components/headers/StackHeader';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenFooter } from '../../../components/screen/ScreenFooter';
@@ -14,8 +14,6 @@ import { useRecipientCount, useSendAnnouncement } from '../../../hooks/queries/u
 import { useClientId } from '../../../hooks/useClientId';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import type { ScreenProps } from '../../../navigation/routes';
-import { showToast } from '../../../utils/toast';
 import { AudienceFields } from './AudienceFields';
 
 function useRecipientNote(audience: AnnouncementAudience): string | undefined {
@@ -25,20 +23,21 @@ function useRecipientNote(audience: AnnouncementAudience): string | undefined {
   return count > 0 ? t('form.recipientCount', { count }) : t('errors.no_recipients');
 }
 
-export function AnnouncementFormScreen({ navigation }: ScreenProps<'AnnouncementForm'>): ReactNode {
+export function AnnouncementFormScreen(): ReactNode {
   const { t } = useTranslation('notifications');
   const id = useClientId();
   const [audience, setAudience] = useState<AnnouncementAudience>({});
   const recipientNote = useRecipientNote(audience);
   const form = useSchemaForm(announcementTextSchema, { title: '', body: '' });
-  const { discardSheet, allowExit } = useDiscardGuard(form.formState.isDirty);
+  const { discardSheet, closeForm } = useFormOutcome(form);
   const confirmation = useDisclosure();
   const sendAnnouncement = useSendAnnouncement();
 
-  function closeForm(): void {
-    allowExit();
-    showToast(t('form.sent'));
-    navigation.goBack();
+  function submitForm(): void {
+    sendAnnouncement.mutate(
+      { body: { ...form.getValues(), ...audience, id } },
+      { onSuccess: () => closeForm({ toastText: t('form.sent') }) },
+    );
   }
 
   return (
@@ -61,12 +60,7 @@ export function AnnouncementFormScreen({ navigation }: ScreenProps<'Announcement
         title={t('form.confirmTitle')}
         message={`${recipientNote ?? ''} ${t('form.confirmMessage')}`.trim()}
         confirmLabel={t('form.confirm')}
-        onConfirm={() =>
-          sendAnnouncement.mutate(
-            { body: { ...form.getValues(), ...audience, id } },
-            { onSuccess: closeForm },
-          )
-        }
+        onConfirm={submitForm}
       />
       {discardSheet}
     </Screen>

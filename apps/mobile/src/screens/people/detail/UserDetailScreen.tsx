@@ -1,73 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import Pencil from 'lucide-react-native/icons/pencil';
-import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { UserSummary } from '@netrota/core/api/people';
-import { Button } from '../../../components/Button';
 import { StackHeader } from '../../../components/headers/StackHeader';
 import { IconButton } from '../../../components/IconButton';
-import { Row } from '../../../components/Layout';
-import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
-import { ShortcutTile } from '../../../components/ShortcutTile';
 import { QueryView } from '../../../components/states/QueryView';
-import { useReactivateUser, useUserDetail } from '../../../hooks/queries/useUsers';
+import { useUserDetail } from '../../../hooks/queries/useUsers';
 import { useUser } from '../../../hooks/useUser';
 import type { ScreenProps } from '../../../navigation/routes';
-import { showToast } from '../../../utils/toast';
 import { DeactivateButton } from '../DeactivateButton';
 import { UserCard } from '../UserCard';
 import { AccountCodeSection } from './AccountCodeSection';
 import { InformationSection } from './InformationSection';
 import { LinksSection } from './LinksSection';
+import { ReactivationSection } from './ReactivationSection';
+import { StudentShortcuts } from './StudentShortcuts';
 import { TaughtClassesSection } from './TaughtClassesSection';
-
-function StudentShortcuts({ student }: { student: UserSummary }): ReactNode {
-  const { t } = useTranslation('people');
-  const navigation = useNavigation();
-  const params = { studentId: student.id, studentName: student.fullName };
-  return (
-    <Row gap="md" align="stretch">
-      <ShortcutTile
-        icon={ChartLine}
-        color="blue"
-        label={t('detail.overview')}
-        onPress={() => navigation.navigate('StudentOverview', params)}
-      />
-      <ShortcutTile
-        icon={GraduationCap}
-        color="violet"
-        label={t('detail.reportCards')}
-        onPress={() => navigation.navigate('ReportCards', params)}
-      />
-    </Row>
-  );
-}
-
-function ReactivationSection({ userId }: { userId: string }): ReactNode {
-  const { t } = useTranslation('people');
-  const reactivateUser = useReactivateUser();
-  return (
-    <>
-      <Notice tone="warning" text={t('deactivation.notice')} />
-      <Button
-        icon={UserCheck}
-        label={t('deactivation.reactivate')}
-        isBusy={reactivateUser.isPending}
-        onPress={() =>
-          reactivateUser.mutate(
-            { params: { userId } },
-            { onSuccess: () => showToast(t('deactivation.reactivated')) },
-          )
-        }
-      />
-    </>
-  );
-}
 
 export function UserDetailScreen({ route, navigation }: ScreenProps<'UserDetail'>): ReactNode {
   const { t } = useTranslation('people');

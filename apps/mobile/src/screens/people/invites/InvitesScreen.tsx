@@ -1,76 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Mail from 'lucide-react-native/icons/mail';
-import Send from 'lucide-react-native/icons/send';
-import Share2 from 'lucide-react-native/icons/share-2';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { StackHeader } from '../../../components/headers/StackHeader';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { ProgressCard } from '../../../components/ProgressCard';
 import { Screen } from '../../../components/screen/Screen';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { QueryView } from '../../../components/states/QueryView';
-import { useInviteSummary, useMailAllInvites } from '../../../hooks/queries/useInvites';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { SPACING } from '../../../theme/metrics';
-import { showToast } from '../../../utils/toast';
-
-function MailAllCard({ count }: { count: number }): ReactNode {
-  const { t } = useTranslation('people');
-  const sheet = useDisclosure();
-  const mailAllInvites = useMailAllInvites();
-  return (
-    <Card gap="sm" style={styles.card}>
-      <ListRow
-        title={t('invites.withEmail', { count })}
-        subtitle={t('invites.withEmailHint')}
-        leading={<IconTile icon={Mail} color="blue" />}
-      />
-      <Button
-        icon={Send}
-        label={t('invites.mailAll')}
-        isBusy={mailAllInvites.isPending}
-        onPress={sheet.onOpen}
-      />
-      <ConfirmSheet
-        {...sheet}
-        title={t('invites.mailAll')}
-        message={t('invites.mailAllMessage', { count })}
-        confirmLabel={t('invites.send')}
-        onConfirm={() => mailAllInvites.mutate({}, { onSuccess: () => showToast(t('invites.mailsQueued')) })}
-      />
-    </Card>
-  );
-}
-
-function ShareInTurnCard({ count }: { count: number }): ReactNode {
-  const { t } = useTranslation('people');
-  const navigation = useNavigation();
-  return (
-    <Card gap="sm" style={styles.card}>
-      <ListRow
-        title={t('invites.withoutEmail', { count })}
-        subtitle={t('invites.withoutEmailHint')}
-        leading={<IconTile icon={Smartphone} color="teal" />}
-      />
-      <Button
-        variant="secondary"
-        icon={Share2}
-        label={t('invites.shareInTurn')}
-        onPress={() => navigation.navigate('InviteSteps')}
-      />
-    </Card>
-  );
-}
+import { useInviteSummary } from '../../../hooks/queries/useInvites';
+import { MailAllCard, ShareInTurnCard } from './InviteChannelCards';
 
 export function InvitesScreen(): ReactNode {
   const { t } = useTranslation('people');
@@ -106,6 +45,3 @@ export function InvitesScreen(): ReactNode {
     </Screen>
   );
 }
-
-// The row at the top of a card has its own padding.
-const styles = StyleSheet.create({ card: { paddingTop: SPACING.xs } });

@@ -2,35 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Exam } from '@netrota/core/api/exams';
 import { Button } from '../../../components/Button';
-import { CardList } from '../../../components/Card';
-import { SwitchRow } from '../../../components/forms/SwitchRow';
 import { ScreenFooter } from '../../../components/screen/ScreenFooter';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet';
-import { useUpdateExam } from '../../../hooks/queries/useExams';
+import { useUpdateExamVisibility } from '../../../hooks/queries/useExams';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { showToast } from '../../../utils/toast';
 
-export function RanksSwitch({ exam }: { exam: Exam }): ReactNode {
-  const { t } = useTranslation('exams');
-  const updateExam = useUpdateExam();
-  return (
-    <CardList>
-      <SwitchRow
-        title={t('detail.publishRanks')}
-        subtitle={t('detail.publishRanksHint')}
-        value={exam.ranksPublished}
-        isDisabled={updateExam.isPending}
-        onChange={(ranksPublished) =>
-          updateExam.mutate({ params: { examId: exam.id }, body: { ranksPublished } })
-        }
-      />
-    </CardList>
-  );
-}
-
 export function PublishFooter({ exam }: { exam: Exam }): ReactNode {
   const { t } = useTranslation('exams');
-  const updateExam = useUpdateExam();
+  const updateExam = useUpdateExamVisibility();
   const sheet = useDisclosure();
   const action = exam.published ? 'unpublish' : 'publish';
   if (!exam.published && exam.resultCount === 0) return null;

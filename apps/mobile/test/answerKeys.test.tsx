@@ -207,5 +207,5 @@ test('the question analysis shows the percentage correct and the most chosen wro
   });
   await renderScreen(server, 'QuestionAnalysis', { exam: EXAM });
   expect(await screen.findByText('25%')).toBeOnTheScreen();
-  expect(screen.getByText('Top wrong: C')).toBeOnTheScreen();
+  expect(screen.getByText('Most chosen wrong: C')).toBeOnTheScreen();
 });

@@ -135,7 +135,7 @@ export const imports = defineTranslations({
       fileName: 'sonuçlar',
     },
     errors: {
-      empty_file: 'Dosyada öğrenci satırı yok. Başlık satırının altını doldurup yeniden seçin.',
+      empty_file: 'Dosyada aktarılacak satır yok. Başlık satırının altını doldurup yeniden seçin.',
       unreadable_file: 'Dosya okunamadı; bozuk olabilir. Excel ile açıp .xlsx olarak yeniden kaydedin.',
       legacy_workbook:
         'Eski (.xls) ya da şifreli dosyalar okunamaz. Excel ile açın ve “Farklı Kaydet” ile şifresiz .xlsx olarak kaydedin.',
@@ -293,7 +293,7 @@ export const imports = defineTranslations({
       fileName: 'results',
     },
     errors: {
-      empty_file: 'The file has no student rows. Fill it in below the header and choose it again.',
+      empty_file: 'The file has no rows to import. Fill it in below the header and choose it again.',
       unreadable_file:
         'The file could not be read and may be damaged. Open it in Excel and save it again as .xlsx.',
       legacy_workbook:

@@ -81,6 +81,12 @@ test('counts a question that the file cancels as correct for all', async () => {
   });
 });
 
+test("drops a question that the file cancels if the exam's section is already shortened by it", async () => {
+  const exam = await createTwoQuestionExam();
+  await exam.importKey(formatKey('Mat;1;;İPTAL', 'Mat;2;;B', 'Mat;3;;C'));
+  expect((await exam.getKey())[0].questions[0].cancellation).toBe('dropped');
+});
+
 test.each(['Felsefe', 'Felsefe (Seçmeli)'])(
   'reads "%s" below religion as the alternative block',
   async (label) => {

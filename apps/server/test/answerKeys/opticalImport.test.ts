@@ -149,8 +149,11 @@ test.each([
   });
 });
 
-test.each(['lgs-template.csv', 'lgs-net-list.xlsx'])('refuses %s as an optical file', async (fileName) => {
-  expect((await sampleExam.importSheets(readSample(fileName))).body.code).toBe('optical_layout_mismatch');
+test.each([
+  ['lgs-template.csv', 'optical_layout_mismatch'],
+  ['lgs-net-list.xlsx', 'unreadable_file'],
+])('refuses %s as an optical file', async (fileName, code) => {
+  expect((await sampleExam.importSheets(readSample(fileName))).body.code).toBe(code);
 });
 
 test('refuses an optical file for an exam without a key', async () => {

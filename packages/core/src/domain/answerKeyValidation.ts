@@ -68,8 +68,9 @@ export function findKeyProblem(
   const examSection = findBySubject(examSections, subjectId);
   const expectedCount = examSection ? countPrintedQuestions(examSection, storedKey) : 0;
   const scoredCount = countScoredQuestions(section);
-  // The second case is an exam whose section the admin has already shortened by the dropped questions.
-  const hasExpectedCount = mainBlock.length === expectedCount || scoredCount === examSection?.questionCount;
+  // An admin can shorten a section by its dropped questions before there is a key.
+  const fitsShortenedSection = expectedCount === examSection?.questionCount && scoredCount === expectedCount;
+  const hasExpectedCount = mainBlock.length === expectedCount || fitsShortenedSection;
   if (!hasExpectedCount || scoredCount === 0) {
     return { code: 'wrong_question_count', subjectId, questionCount: scoredCount, expectedCount };
   }

@@ -1,5 +1,5 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { countBy, groupBy } from 'es-toolkit';
+import { and, eq } from 'drizzle-orm';
+import { countBy, groupBy, uniq } from 'es-toolkit';
 import type { QuestionAnalysis, QuestionStatistics } from '@netrota/core/api/answerSheets';
 import { listAnswerOptions, type KeyQuestion } from '@netrota/core/domain/answerKey';
 import type { ExamType } from '@netrota/core/domain/curriculum';
@@ -9,47 +9,41 @@ import {
   type GradedAnswer,
   type SectionMarks,
 } from '@netrota/core/domain/markScoring';
-import { collateTurkish } from '../../db/expressions';
+import { collateTurkish, equalsAny } from '../../db/expressions';
 import type { Database } from '../../db/pools';
 import { resultMarks } from '../../db/schema/answerKeys';
 import { classes } from '../../db/schema/people';
 import { examResults, resultSubjects } from '../../db/schema/results';
 import type { StoredExam } from '../exams/queries';
 import { getStoredKey } from './storedKey';
-import { isMarkedSubject } from './storedMarks';
 
-/** The join leaves out the students who did not take the section. */
-function listSectionMarks(
+/**
+ * The marks of those `studentIds` who took the section. The rows are matched here because, right after an
+ * import, the planner expects few of them and would run a join as a quadratic nested loop.
+ */
+async function listSectionMarks(
   db: Database,
   examId: string,
   subjectId: string,
-  classId?: string,
+  studentIds: Set<string>,
 ): Promise<SectionMarks[]> {
-  const isInClass = classId
-    ? inArray(
-        resultMarks.studentId,
-        db
-          .select({ studentId: examResults.studentId })
-          .from(examResults)
-          .where(and(eq(examResults.examId, examId), eq(examResults.classId, classId))),
-      )
-    : undefined;
-  return db
-    .select({ subjectId: resultMarks.subjectId, booklet: resultMarks.booklet, marks: resultMarks.marks })
+  const subjectRows = await db
+    .select({ studentId: resultSubjects.studentId })
+    .from(resultSubjects)
+    .where(and(eq(resultSubjects.examId, examId), eq(resultSubjects.subjectId, subjectId)));
+  const participantIds = new Set(subjectRows.map((row) => row.studentId));
+  const markRows = await db
+    .select()
     .from(resultMarks)
-    .innerJoin(resultSubjects, isMarkedSubject)
-    .where(and(eq(resultMarks.examId, examId), eq(resultMarks.subjectId, subjectId), isInClass));
+    .where(and(eq(resultMarks.examId, examId), eq(resultMarks.subjectId, subjectId)));
+  return markRows.filter(({ studentId }) => studentIds.has(studentId) && participantIds.has(studentId));
 }
 
-function listExamClasses(db: Database, examId: string): Promise<QuestionAnalysis['classes']> {
-  const classIds = db
-    .select({ id: examResults.classId })
-    .from(examResults)
-    .where(eq(examResults.examId, examId));
+function listClasses(db: Database, classIds: string[]): Promise<QuestionAnalysis['classes']> {
   return db
     .select({ id: classes.id, name: classes.name })
     .from(classes)
-    .where(inArray(classes.id, classIds))
+    .where(equalsAny(classes.id, classIds))
     .orderBy(classes.gradeLevel, collateTurkish(classes.name));
 }
 
@@ -76,9 +70,17 @@ export async function getQuestionAnalysis(
   exam: StoredExam,
   classId?: string,
 ): Promise<QuestionAnalysis> {
+  const results = await db
+    .select({ studentId: examResults.studentId, classId: examResults.classId })
+    .from(examResults)
+    .where(eq(examResults.examId, exam.id));
+  const selectedResults = results.filter((result) => !classId || result.classId === classId);
+  const studentIds = new Set(selectedResults.map((result) => result.studentId));
+  const classIds = uniq(results.flatMap((result) => result.classId ?? []));
+
   const sections: QuestionAnalysis['sections'] = [];
   for (const section of await getStoredKey(db, exam.id)) {
-    const sheets = await listSectionMarks(db, exam.id, section.subjectId, classId);
+    const sheets = await listSectionMarks(db, exam.id, section.subjectId, studentIds);
     if (sheets.length === 0) continue;
     const answers = sheets.flatMap((sectionMarks) => gradeMarks(section, sectionMarks));
     const answersByNumber = groupBy(answers, ({ question }) => question.number);
@@ -87,5 +89,5 @@ export async function getQuestionAnalysis(
     );
     sections.push({ subjectId: section.subjectId, sheetCount: sheets.length, questions });
   }
-  return { sections, classes: await listExamClasses(db, exam.id) };
+  return { sections, classes: await listClasses(db, classIds) };
 }

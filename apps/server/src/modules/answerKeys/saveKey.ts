@@ -1,4 +1,4 @@
-import { and, countDistinct, eq, notExists, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
 import { isEqual } from 'es-toolkit';
 import type { Rescoring } from '@netrota/core/api/answerKeys';
 import { countScoredQuestions, findBySubject, type KeySection } from '@netrota/core/domain/answerKey';
@@ -15,7 +15,6 @@ import { saveResults } from '../exams/saveResults';
 import { resolveTopics } from '../topics/queries';
 import { rescoreResults } from './rescoreResults';
 import { getStoredKey, replaceStoredKey } from './storedKey';
-import { isMarkedSubject } from './storedMarks';
 
 async function assertKeyValid(
   db: Database,
@@ -45,16 +44,13 @@ async function assertKeyValid(
 /** Counts the students who have counts but no marks in one of `sections`. */
 async function countUnmarkedResults(db: Database, examId: string, sections: KeySection[]): Promise<number> {
   const subjectIds = sections.map((section) => section.subjectId);
+  const selectKeys = (table: typeof resultSubjects | typeof resultMarks): SQL => sql`
+    select student_id, subject_id from ${table}
+    where exam_id = ${examId} and ${equalsAny(table.subjectId, subjectIds)}`;
+  // Right after an import the planner expects few rows, and would run an anti-join as a quadratic nested loop.
   const [row] = await db
-    .select({ resultCount: countDistinct(resultSubjects.studentId) })
-    .from(resultSubjects)
-    .where(
-      and(
-        eq(resultSubjects.examId, examId),
-        equalsAny(resultSubjects.subjectId, subjectIds),
-        notExists(db.select().from(resultMarks).where(isMarkedSubject)),
-      ),
-    );
+    .select({ resultCount: countDistinct(sql`student_id`) })
+    .from(sql`(${selectKeys(resultSubjects)} except ${selectKeys(resultMarks)}) as unmarked_subjects`);
   return row?.resultCount ?? 0;
 }
 

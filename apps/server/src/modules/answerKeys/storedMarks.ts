@@ -1,5 +1,5 @@
 import { and, eq, sql } from 'drizzle-orm';
-import { keyBy, uniq } from 'es-toolkit';
+import { groupBy, keyBy, uniq } from 'es-toolkit';
 import { findBySubject } from '@netrota/core/domain/answerKey';
 import type { SectionMarks } from '@netrota/core/domain/markScoring';
 import type { ResultCounts } from '@netrota/core/domain/resultValidation';
@@ -7,18 +7,10 @@ import { equalsAny } from '../../db/expressions';
 import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
 import { resultMarks } from '../../db/schema/answerKeys';
-import { resultSubjects } from '../../db/schema/results';
 import { getStoredResults } from '../exams/storedResults';
 
 type StudentMarks = SectionMarks & { studentId: string };
 type NewResult = ResultCounts & { studentId: string; marks: SectionMarks[] };
-
-/** Joins a section's marks to its counts. */
-export const isMarkedSubject = and(
-  eq(resultMarks.examId, resultSubjects.examId),
-  eq(resultMarks.studentId, resultSubjects.studentId),
-  eq(resultMarks.subjectId, resultSubjects.subjectId),
-);
 
 export function listStoredMarks(db: Database, examId: string, studentIds: string[]): Promise<StudentMarks[]> {
   const { studentId, subjectId, booklet, marks } = resultMarks;
@@ -64,10 +56,16 @@ export async function deleteContradictedMarks(
   const contradictedMarks = remainingMarks.filter(
     ({ studentId, subjectId }) => !isSectionEqual(subjectId, storedResults[studentId], newResults[studentId]),
   );
-  const studentIds = sql.param(contradictedMarks.map((row) => row.studentId));
-  const subjectIds = sql.param(contradictedMarks.map((row) => row.subjectId));
-  await db.execute(sql`
-    delete from ${resultMarks}
-    where exam_id = ${examId}
-      and (student_id, subject_id) in (select * from unnest(${studentIds}::uuid[], ${subjectIds}::text[]))`);
+  for (const [subjectId, rows] of Object.entries(groupBy(contradictedMarks, (row) => row.subjectId))) {
+    const studentIds = rows.map((row) => row.studentId);
+    await db
+      .delete(resultMarks)
+      .where(
+        and(
+          eq(resultMarks.examId, examId),
+          eq(resultMarks.subjectId, subjectId),
+          equalsAny(resultMarks.studentId, studentIds),
+        ),
+      );
+  }
 }

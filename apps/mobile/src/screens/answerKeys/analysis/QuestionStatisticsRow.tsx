@@ -73,11 +73,16 @@ export function QuestionStatisticsRow({
         subtitle={joinDetails(
           cancellation && t(`cancellations.${cancellation}`),
           topWrongOptions.length > 0 && t('analysis.topWrong', { options: topWrongOptions.join(', ') }),
-          bookletBNumber !== null && t('analysis.bookletBNumber', { number: bookletBNumber }),
         )}
         leading={<NumberTile number={number} />}
         trailing={cancellation ? <Badge tone="warning" label={t('cancelled')} /> : rateBadge}
-      />
+      >
+        {bookletBNumber !== null && (
+          <AppText variant="tiny" color="onSurfaceMuted">
+            {t('analysis.bookletBNumber', { number: bookletBNumber })}
+          </AppText>
+        )}
+      </ListRow>
       <Row gap="xs" align="stretch" style={styles.tiles}>
         {optionCounts.map(({ option, count }) => (
           <CountTile key={option} label={option} count={count} tone={getOptionTone(option)} />

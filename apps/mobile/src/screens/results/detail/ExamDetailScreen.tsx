@@ -15,10 +15,11 @@ import { ResultSummaryCard } from './ResultSummaryCard';
 import { SubjectResultSection } from './SubjectResultSection';
 
 export function ExamDetailScreen({ route, navigation }: ScreenProps<'ExamDetail'>): ReactNode {
-  const { t } = useTranslation('results');
+  const { t } = useTranslation(['results', 'answerKeys']);
   const { studentId, examId, studentName } = route.params;
   const resultQuery = useResult(studentId, examId);
-  const answeredSections = useStudentAnswers(studentId, examId).data?.sections ?? [];
+  const answersQuery = useStudentAnswers(studentId, examId);
+  const answeredSections = answersQuery.data?.sections ?? [];
   const header = (
     <StackHeader
       title={resultQuery.data?.title ?? t('detail.title')}
@@ -48,6 +49,13 @@ export function ExamDetailScreen({ route, navigation }: ScreenProps<'ExamDetail'
                 />
               ))}
             </CardList>
+            {answersQuery.isLoadingError && (
+              <Notice
+                tone="warning"
+                text={t('answerKeys:answers.loadFailed')}
+                onPress={() => void answersQuery.refetch()}
+              />
+            )}
           </ScreenScroll>
         )}
       </QueryView>

@@ -1,14 +1,6 @@
 import { differenceBy, memoize, uniqBy } from 'es-toolkit';
 import type { KeyImportOptions, KeyImportOutcome, UnknownTopic } from '@netrota/core/api/answerKeys';
-import {
-  allowsAlternativeBlock,
-  countPrintedQuestions,
-  findBySubject,
-  type KeyQuestion,
-  type KeySection,
-} from '@netrota/core/domain/answerKey';
 import { findKeyProblem, selectUsableSections } from '@netrota/core/domain/answerKeyValidation';
-import type { ExamSection } from '@netrota/core/domain/resultValidation';
 import type { UserTransaction } from '../../../db/runUserTransaction';
 import { ApiError } from '../../../http/ApiError';
 import { lockExam } from '../../exams/queries';
@@ -20,11 +12,10 @@ import { listOwnTopics } from '../../topics/queries';
 import { saveKey } from '../saveKey';
 import { getStoredKey } from '../storedKey';
 import { arrangeKeyRows } from './arrangeKeyRows';
+import { createKeySection, type ResolvedRow } from './createKeySection';
 import { readKeyRows, type KeyRow } from './readKeyRows';
 import { suggestTopics } from './suggestTopics';
 import { listTopicNames, storeTopicChoice } from './topicAliases';
-
-type ResolvedRow = KeyRow & { topicId: string | null };
 
 async function resolveTopicNames(
   transaction: UserTransaction,
@@ -49,30 +40,6 @@ async function resolveTopicNames(
   return { rows, unknownTopics };
 }
 
-/** A file states no more than that a question is cancelled, so a stored cancellation stays, as does a topic that it omits. */
-function createQuestion(
-  { number, bookletBNumber, answer, topicId }: ResolvedRow,
-  stored?: KeyQuestion,
-): KeyQuestion {
-  return {
-    number,
-    bookletBNumber,
-    answer,
-    topicId: topicId ?? stored?.topicId ?? null,
-    cancellation: stored?.cancellation ?? (answer ? null : 'correctForAll'),
-  };
-}
-
-function createSection(examSection: ExamSection, rows: ResolvedRow[], storedKey: KeySection[]): KeySection {
-  const { subjectId } = examSection;
-  const storedQuestions = findBySubject(storedKey, subjectId)?.questions ?? [];
-  const questions = rows
-    .filter((row) => row.subjectId === subjectId)
-    .map((row, index) => createQuestion(row, storedQuestions[index]));
-  const hasTwoBlocks = questions.length === 2 * countPrintedQuestions(examSection, storedKey);
-  return { subjectId, questions, hasAlternativeBlock: hasTwoBlocks && allowsAlternativeBlock(subjectId) };
-}
-
 /** Replaces the sections that the file states completely, and keeps the other stored ones. */
 export async function importKeyGrid(
   transaction: UserTransaction,
@@ -87,7 +54,7 @@ export async function importKeyGrid(
   const resolved = await resolveTopicNames(transaction, arrangeKeyRows(records));
 
   const fileSections = exam.sections
-    .map((examSection) => createSection(examSection, resolved.rows, storedKey))
+    .map((examSection) => createKeySection(examSection, resolved.rows, storedKey))
     .filter(({ questions }) => questions.length > 0);
   const problems = fileSections.flatMap((section) => findKeyProblem(section, exam.sections, storedKey) ?? []);
   const sections = differenceBy(fileSections, problems, (row) => row.subjectId);

@@ -31,7 +31,7 @@ export function suggestTopics({ subjectId, name }: TopicLabel, ownTopics: Topic[
     .map(({ topicId, topicName }) => {
       const foldedTopicName = foldText(topicName);
       const stems = listStems(foldedTopicName);
-      const sharedRatio = intersection(stems, nameStems).length / stems.length;
+      const sharedRatio = intersection(stems, nameStems).length / Math.min(stems.length, nameStems.length);
       return { topicId, sharedRatio, editDistance: distance(foldedName, foldedTopicName) };
     })
     .filter(

@@ -29,8 +29,7 @@ export function isFixedWidthFile({ name, bytes }: UploadedFile): boolean {
 /** The file's non-empty lines, with one character per column. */
 export function readOpticalLines(bytes: Uint8Array): OpticalLine[] {
   const content = decodeText(bytes).normalize('NFC').replace(END_OF_FILE, '').trimEnd();
-  if (content.includes('\0'))
-    throw new ApiError('optical_layout_mismatch', 'file is binary; expected fixed-width text');
+  if (content.includes('\0')) throw new ApiError('unreadable_file', 'file contains a NUL character');
   const texts = content.split(/\r\n|\r|\n/, MAX_ROW_COUNT + 1);
   if (texts.length > MAX_ROW_COUNT) throw createGridSizeError();
   const lines = texts
@@ -67,6 +66,6 @@ export function summarizeLines(lines: OpticalLine[]): OpticalFileSummary {
     lineCount: lines.length,
     sampleLines: lines
       .slice(0, SAMPLE_LINE_COUNT)
-      .map(({ text }) => text.replace(/\d{11,}/g, maskNationalId)),
+      .map(({ text }) => text.trimEnd().replace(/\d{11,}/g, maskNationalId)),
   };
 }

@@ -14,7 +14,7 @@ defineTour('program', 'student', async (tour) => {
   await pressButton(t('previousWeek'));
   await captureState('week-missed');
   await pressButton(t('nextWeek'));
-  await pressButton(t('program:kinds.questions'));
+  await pressButton(/\d (soru|questions)/);
   await captureState('solved-sheet');
 
   await tour.setOffline(true);

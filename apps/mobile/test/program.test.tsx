@@ -101,6 +101,12 @@ describe('offline tick', () => {
     expect(server.getRequests(programRoutes.updateTask)).toMatchObject([
       { params: { taskId: createId(1) }, body: { status: 'done' } },
     ]);
+  });
+
+  test('acceptance check 10: loses its pending-sync mark after reconnecting', async () => {
+    const { restoreConnection } = await tickTaskOffline();
+    await restoreConnection();
+    await advanceTime(2000);
     expect(screen.queryByText('Pending sync')).toBeNull();
   });
 
@@ -127,12 +133,20 @@ describe('offline tick', () => {
     expect(server.getRequests(programRoutes.updateTask)).toHaveLength(2);
   });
 
-  test('is dropped with a message when the task no longer exists', async () => {
+  async function syncTickOfDeletedTask() {
     const { server, restoreConnection } = await tickTaskOffline();
     server.setError(programRoutes.updateTask, 'not_found');
     await restoreConnection();
-    expect(screen.getByText(/A tick could not be saved/)).toBeOnTheScreen();
+  }
+
+  test('is dropped when the task no longer exists', async () => {
+    await syncTickOfDeletedTask();
     expect(await findFirstCheckbox()).not.toBeChecked();
+  });
+
+  test('shows a message when it is dropped', async () => {
+    await syncTickOfDeletedTask();
+    expect(screen.getByText(/A tick could not be saved/)).toBeOnTheScreen();
   });
 
   test('makes signing out ask first', async () => {
@@ -179,7 +193,7 @@ describe('editor', () => {
 
   test('keeps the id of a moved task', async () => {
     const server = await openEditor([createTask(1)]);
-    await pressButton(/Practice/);
+    await pressButton(/Mathematics · \d+ questions/);
     await pressControl('checkbox', /Friday/);
     await pressControl('checkbox', /Saturday/);
     await pressButton('Apply');

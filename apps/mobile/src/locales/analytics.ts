@@ -62,7 +62,7 @@ export const analytics = defineTranslations({
         message:
           'Ortalamaya göre gerileyen, sık devamsızlık yapan ya da programını aksatan öğrenciler burada görünür.',
       },
-      noMatch: { title: 'Bu nedenle takip edilen öğrenci yok', message: 'Başka bir neden seçebilirsiniz.' },
+      noMatch: { title: 'Bu filtreye uyan öğrenci yok', message: 'Başka bir filtre seçin.' },
     },
   },
   trInformal: {
@@ -140,7 +140,7 @@ export const analytics = defineTranslations({
         message:
           'Students who fall against the average, are often absent or miss most of their program appear here.',
       },
-      noMatch: { title: 'No student has this reason', message: 'Try another reason.' },
+      noMatch: { title: 'No student matches this filter', message: 'Try another filter.' },
     },
   },
 });

@@ -4,7 +4,7 @@ export const program = defineTranslations({
   tr: {
     todayTitle: 'Bugünün programı',
     noTasksToday: 'Bugün için görev yok',
-    noTasksOnDay: 'Bu güne görev verilmemiş',
+    noTasksOnDay: 'Seçili günde görev yok',
     dayCompletion: '{{doneCount}} / {{taskCount}} tamamlandı',
     kinds: { study: 'Konu çalışması', questions: 'Soru çözümü', review: 'Tekrar' },
     statuses: { pending: 'Bekliyor', done: 'Yapıldı', missed: 'Yapılmadı' },
@@ -82,7 +82,7 @@ export const program = defineTranslations({
       daysHint: 'Taslak, bu günlerin tamamlanmamış görevlerinin yerini alır.',
       submit: 'Taslak oluştur',
       noPriorities:
-        'Öneri için yayımlanmış bir deneme sonucu gerekir. Görevleri günlere tek tek ekleyebilirsiniz.',
+        'Öneri için yayınlanmış bir deneme sonucu gerekir. Görevleri günlere tek tek ekleyebilirsiniz.',
     },
     lastWeek: {
       title: 'Geçen haftayı kopyala',
@@ -102,8 +102,8 @@ export const program = defineTranslations({
     },
     conflict: {
       title: 'Program değişti',
-      reload: 'Benimkini sil, günceli aç',
-      overwrite: 'Benimkini üzerine kaydet',
+      reload: 'Değişikliklerimi sil, güncel hâlini aç',
+      overwrite: 'Benim değişikliklerimle kaydet',
     },
     errors: {
       day_outside_week: 'Görevin günü bu haftanın içinde değil.',

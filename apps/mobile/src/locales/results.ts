@@ -25,7 +25,7 @@ export const results = defineTranslations({
       activeFilters: 'Filtre · {{count}}',
       publisher: 'Yayın',
       noMatchTitle: 'Filtreye uyan deneme yok',
-      noMatchMessage: 'Başka bir tür, yayın ya da tarih aralığı seçilebilir.',
+      noMatchMessage: 'Başka bir tür, yayın ya da tarih aralığı seçin.',
       clearFilters: 'Filtreleri temizle',
     },
     scope: {
@@ -40,7 +40,7 @@ export const results = defineTranslations({
       dates: 'Tarih',
       usedOfRequested: '{{count}} / {{requested}} deneme',
       emptyTitle: 'Bu kapsamda deneme yok',
-      emptyMessage: 'Başka bir deneme türü ya da tarih aralığı seçilebilir.',
+      emptyMessage: 'Başka bir deneme türü ya da tarih aralığı seçin.',
     },
     detail: {
       title: 'Deneme sonucu',
@@ -93,6 +93,8 @@ export const results = defineTranslations({
       title: 'Henüz deneme sonucun yok',
       message: 'Sonuçlar açıklandığında netlerini burada göreceksin.',
     },
+    list: { noMatchMessage: 'Başka bir tür, yayın ya da tarih aralığı seç.' },
+    scope: { emptyMessage: 'Başka bir deneme türü ya da tarih aralığı seç.' },
     compare: { instruction: 'Aynı türden 2–5 deneme seç' },
     progress: { student: 'Sen' },
   },

@@ -1,11 +1,9 @@
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReportScope } from '@netrota/core/api/results';
 import { useFormatter } from '../../hooks/useFormatter';
 import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../AppText';
-import { EmptyState } from '../states/EmptyState';
 
 /** States how many exams a report covers ("3 of 5 exams") and their period. `exams` is oldest first. */
 export function ScopeCaption({ scope, exams }: { scope: ReportScope; exams: { date: string }[] }): ReactNode {
@@ -24,9 +22,4 @@ export function ScopeCaption({ scope, exams }: { scope: ReportScope; exams: { da
       )}
     </AppText>
   );
-}
-
-export function EmptyScope(): ReactNode {
-  const { t } = useTranslation('results');
-  return <EmptyState icon={CalendarSearch} title={t('scope.emptyTitle')} message={t('scope.emptyMessage')} />;
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { ProgressReport, ReportScope } from '@netrota/core/api/results';
-import { EmptyScope } from '../../components/results/ScopeCaption';
+import { EmptyScope } from '../../components/results/EmptyScope';
 import { ScreenScroll } from '../../components/screen/ScreenScroll';
 import { QueryView } from '../../components/states/QueryView';
 import type { SkeletonBlock } from '../../components/states/Skeleton';

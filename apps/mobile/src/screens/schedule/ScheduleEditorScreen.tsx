@@ -1,62 +1,19 @@
-import type { ClassSchedule, Slot } from '@netrota/core/api/schedule';
+import type { ClassSchedule } from '@netrota/core/api/schedule';
 import { LESSON_HOURS, suggestHourTimes } from '@netrota/core/domain/schedule';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
 import { StackHeader } from '../../components/headers/StackHeader';
-import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScroll } from '../../components/screen/ScreenScroll';
 import { QueryView } from '../../components/states/QueryView';
 import { useClasses } from '../../hooks/queries/useClasses';
 import { useClassSchedule } from '../../hooks/queries/useSchedule';
-import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
-import { getSubjectAppearance } from '../../theme/subjectAppearance';
 import { joinDetails } from '../../utils/joinDetails';
-import { GridTile, GridTileText } from './GridTile';
-import { useLessonFormatter } from './useLessonFormatter';
 import { WeekGrid } from './WeekGrid';
-
-interface SlotTileProps {
-  weekday: number;
-  hour: number;
-  slot?: Slot;
-  onPress: () => void;
-}
-
-/** "Murat Erdem" becomes "M.E." */
-function abbreviateName(fullName: string): string {
-  return fullName.replace(/(\S)\S*\s*/gu, '$1.');
-}
-
-function SlotTile({ weekday, hour, slot, onPress }: SlotTileProps): ReactNode {
-  const { t } = useTranslation('schedule');
-  const { formatSubject } = useFormatter();
-  const { abbreviateSubject, formatHour, formatWeekday } = useLessonFormatter();
-  const cellName = joinDetails(formatWeekday(weekday), formatHour(hour));
-  if (!slot) {
-    return (
-      <GridTile accessibilityLabel={joinDetails(cellName, t('form.create'))} onPress={onPress}>
-        <Icon icon={Plus} color="outline" size={16} />
-      </GridTile>
-    );
-  }
-  return (
-    <GridTile
-      accessibilityLabel={joinDetails(cellName, formatSubject(slot.subjectId), slot.teacherName)}
-      color={getSubjectAppearance(slot.subjectId).color}
-      onPress={onPress}
-    >
-      <GridTileText
-        title={abbreviateSubject(slot.subjectId)}
-        subtitle={slot.teacherName ? abbreviateName(slot.teacherName) : '–'}
-      />
-    </GridTile>
-  );
-}
+import { SlotTile } from './SlotTile';
 
 export function ScheduleEditorScreen({ route, navigation }: ScreenProps<'ScheduleEditor'>): ReactNode {
   const { t } = useTranslation('schedule');

@@ -2,58 +2,14 @@ import type { LessonSummary } from '@netrota/core/api/schoolLessons';
 import { addDaysToDate } from '@netrota/core/domain/dates';
 import { getLessonPhase, LESSON_HOURS } from '@netrota/core/domain/schedule';
 import { compareTurkishText } from '@netrota/core/domain/text';
-import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
 import { useCurrentTime, useToday } from '../../hooks/useTurkeyClock';
 import type { ColorName } from '../../theme/colors';
-import { joinDetails } from '../../utils/joinDetails';
-import { EmptyGridTile, GridTile, GridTileText } from '../schedule/GridTile';
-import { useLessonFormatter } from '../schedule/useLessonFormatter';
+import { EmptyGridTile } from '../schedule/GridTile';
 import { WeekGrid } from '../schedule/WeekGrid';
-import { getAttendanceState, STATE_APPEARANCES, STATE_ICON_SIZE } from './attendanceAppearance';
-import { useOpenLesson } from './useOpenLesson';
+import { LessonTile } from './LessonTile';
 
 const CLASS_COLORS: ColorName[] = ['blue', 'teal', 'violet', 'amber', 'pink', 'cyan'];
-
-interface LessonTileProps {
-  lesson: LessonSummary;
-  color?: ColorName;
-  isCurrent: boolean;
-}
-
-function LessonTile({ lesson, color, isCurrent }: LessonTileProps): ReactNode {
-  const { t } = useTranslation('school');
-  const { abbreviateSubject, formatLessonDate, formatLessonTitle } = useLessonFormatter();
-  const openLesson = useOpenLesson();
-  const state = getAttendanceState(lesson);
-  const appearance = state && STATE_APPEARANCES[state];
-  const icon = isCurrent && !lesson.batch ? Clock : appearance?.icon;
-  return (
-    <GridTile
-      accessibilityLabel={joinDetails(
-        formatLessonDate(lesson),
-        formatLessonTitle(lesson),
-        state && t(`states.${state}`),
-      )}
-      color={isCurrent ? 'primary' : color}
-      onPress={() => openLesson(lesson)}
-    >
-      <GridTileText
-        title={lesson.className}
-        subtitle={abbreviateSubject(lesson.subjectId)}
-        color={isCurrent ? 'onPrimary' : 'onSurface'}
-      />
-      <View style={styles.stateIcon}>
-        {icon && (
-          <Icon icon={icon} color={isCurrent ? 'onPrimaryAccent' : appearance?.tone} size={STATE_ICON_SIZE} />
-        )}
-      </View>
-    </GridTile>
-  );
-}
 
 /** A teacher's week, from the first hour that has a lesson to the last. */
 export function LessonGrid({
@@ -87,7 +43,3 @@ export function LessonGrid({
 
   return <WeekGrid hours={hours} items={lessons} weekStart={weekStart} renderCell={renderCell} />;
 }
-
-const styles = StyleSheet.create({
-  stateIcon: { height: STATE_ICON_SIZE },
-});

@@ -5,7 +5,7 @@ import type { ClassReport } from '@netrota/core/api/analyticsClasses';
 import type { NetPoint, ReportScope } from '@netrota/core/api/results';
 import { CardList } from '../../../components/Card';
 import { findChartSubject, ReportChart } from '../../../components/results/ReportChart';
-import { EmptyScope } from '../../../components/results/ScopeCaption';
+import { EmptyScope } from '../../../components/results/EmptyScope';
 import { SubjectRates } from '../../../components/results/SubjectRates';
 import { ScreenScroll } from '../../../components/screen/ScreenScroll';
 import { EmptyState } from '../../../components/states/EmptyState';

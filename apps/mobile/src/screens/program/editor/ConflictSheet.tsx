@@ -14,6 +14,8 @@ export function ConflictSheet({ onReload, onOverwrite, ...sheetProps }: Conflict
   const { t } = useTranslation('program');
 
   function resolveConflict(runAction: () => void): void {
+    // The buttons stay on screen during the closing animation.
+    if (!sheetProps.isOpen) return;
     sheetProps.onClose();
     runAction();
   }

@@ -40,7 +40,7 @@ export function DraftDay({ day, program, tasks, onChange }: DraftProps & { day: 
           <Row key={task.id}>
             <TaskDescription
               task={task}
-              detailIcon={task.status === 'done' && <Badge tone="success" label={t('statuses.done')} />}
+              captionAccessory={task.status === 'done' && <Badge tone="success" label={t('statuses.done')} />}
               onPress={() => setSheet({ task })}
             />
             <IconButton

@@ -1,10 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { taskFieldsSchema } from '@netrota/core/api/program';
-import { studyItemSchema } from '@netrota/core/api/programPriorities';
 import { getStudyItemName } from '@netrota/core/domain/priorities';
 import { MAX_TASK_QUESTION_COUNT, TASK_KINDS, type TaskKind } from '@netrota/core/domain/program';
 import { Field } from '../../../components/forms/Field';
@@ -13,24 +10,8 @@ import { PickerBox } from '../../../components/forms/PickerBox';
 import { Stepper } from '../../../components/forms/Stepper';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useLocale } from '../../../hooks/useFormatter';
-import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { DaysField } from './DaysField';
-import type { DraftTask } from './draftTasks';
-
-const DEFAULT_TARGET_QUESTIONS: Record<TaskKind, number> = { study: 0, questions: 30, review: 0 };
-
-const taskFormSchema = taskFieldsSchema.extend({ item: studyItemSchema, days: z.array(z.string()).min(1) });
-type TaskForm = UseFormReturn<z.input<typeof taskFormSchema>, unknown, z.output<typeof taskFormSchema>>;
-
-export function useTaskForm(day: string, task?: DraftTask): TaskForm {
-  return useSchemaForm(taskFormSchema, {
-    item: task,
-    kind: task?.kind ?? 'questions',
-    targetQuestions: task?.targetQuestions ?? DEFAULT_TARGET_QUESTIONS.questions,
-    note: task?.note ?? '',
-    days: [day],
-  });
-}
+import { DEFAULT_TARGET_QUESTIONS, type TaskForm } from './useTaskForm';
 
 interface TaskFieldsProps {
   form: TaskForm;

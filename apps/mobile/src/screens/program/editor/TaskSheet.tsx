@@ -7,7 +7,8 @@ import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/sheets/Sheet';
 import type { DraftTask, TaskContent } from './draftTasks';
 import { StudyItemPicker } from './StudyItemPicker';
-import { TaskFields, useTaskForm } from './TaskFields';
+import { TaskFields } from './TaskFields';
+import { useTaskForm } from './useTaskForm';
 
 interface TaskSheetProps {
   program: StudyProgram;

@@ -9,7 +9,7 @@ import { DateTile } from '../../../components/DateTile';
 import { StackHeader } from '../../../components/headers/StackHeader';
 import { ListRow } from '../../../components/ListRow';
 import { NetChartCard } from '../../../components/results/NetChartCard';
-import { EmptyScope } from '../../../components/results/ScopeCaption';
+import { EmptyScope } from '../../../components/results/EmptyScope';
 import { Screen } from '../../../components/screen/Screen';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useFormatter } from '../../../hooks/useFormatter';

@@ -9,14 +9,13 @@ import { Column, Row } from '../../../components/Layout';
 import { PressableScale } from '../../../components/PressableScale';
 import { useLocale } from '../../../hooks/useFormatter';
 import { SPACING } from '../../../theme/metrics';
-import { getSubjectAppearance } from '../../../theme/subjectAppearance';
 import { joinDetails } from '../../../utils/joinDetails';
 
 interface TaskDescriptionProps {
   task: PlannedTask;
   solved?: number | null;
-  /** Follows the kind and the question count. */
-  detailIcon?: ReactNode;
+  /** Follows the caption. */
+  captionAccessory?: ReactNode;
   /** Shown below the text. */
   children?: ReactNode;
   onPress?: () => void;
@@ -26,7 +25,7 @@ interface TaskDescriptionProps {
 export function TaskDescription({
   task,
   solved = null,
-  detailIcon,
+  captionAccessory,
   children,
   onPress,
 }: TaskDescriptionProps): ReactNode {
@@ -40,25 +39,23 @@ export function TaskDescription({
     return count > 0 ? t('common:questionCount', { count }) : null;
   }
 
+  const questionsText = formatQuestions();
+  // The title of a task without a topic is its subject, and a question count implies the kind `questions`.
+  const caption = joinDetails(
+    topicId !== null && getQualifiedSubjectName(subjectId, locale),
+    (kind !== 'questions' || !questionsText) && t(`kinds.${kind}`),
+    questionsText,
+  );
   const content = (
     <>
       <SubjectTile subjectId={subjectId} />
       <Column isFlexible>
-        {topicId !== null && (
-          <AppText variant="tiny" color={getSubjectAppearance(subjectId).color}>
-            {getQualifiedSubjectName(subjectId, locale)}
-          </AppText>
-        )}
         <AppText variant="rowTitle">{getStudyItemName(task, locale)}</AppText>
         <Row gap="sm">
-          <AppText variant="caption">{joinDetails(t(`kinds.${kind}`), formatQuestions())}</AppText>
-          {detailIcon}
+          <AppText variant="caption">{caption}</AppText>
+          {captionAccessory}
         </Row>
-        {note ? (
-          <AppText variant="caption" color="onSurface">
-            {note}
-          </AppText>
-        ) : null}
+        {note ? <AppText variant="caption">{note}</AppText> : null}
         {children}
       </Column>
     </>

@@ -47,6 +47,7 @@ export function StudentTaskRow({ task }: { task: ProgramTask }): ReactNode {
   const sheet = useDisclosure();
   const { status, solved, isQueued } = liveTask;
   const isDone = status === 'done';
+  const needsSolvedCount = task.targetQuestions > 0 && solved === null;
 
   function submitEntry(entry: TaskEntry): void {
     sheet.onClose();
@@ -58,7 +59,7 @@ export function StudentTaskRow({ task }: { task: ProgramTask }): ReactNode {
       <TaskDescription
         task={task}
         solved={solved}
-        detailIcon={task.targetQuestions > 0 && <Icon icon={Pencil} color="onSurfaceMuted" size={12} />}
+        captionAccessory={needsSolvedCount && <Icon icon={Pencil} color="onSurfaceMuted" size={12} />}
         onPress={sheet.onOpen}
       >
         {status === 'missed' && (

@@ -5,51 +5,14 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { QuestionContent } from '@netrota/core/api/quizQuestions';
-import { formatQuizTime } from '@netrota/core/domain/quizzes';
-import { AppText } from '../../../components/AppText';
 import { Button, type ButtonProps } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
-import { Column, Row } from '../../../components/Layout';
 import { ScreenFooter } from '../../../components/screen/ScreenFooter';
 import { ScreenList } from '../../../components/screen/ScreenList';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { joinDetails } from '../../../utils/joinDetails';
 import { OptionRow } from '../OptionRow';
 import { QuestionCard } from '../QuestionCard';
 import type { QuizForm } from './quizForm';
-
-function PreviewSummary({ form }: { form: QuizForm }): ReactNode {
-  const { t } = useTranslation(['quizzes', 'common']);
-  const formatter = useFormatter();
-  const { questions, assigneeIds, opensAt, dueAt } = form.getValues();
-  const times = [
-    { label: t('builder.opensAt'), text: opensAt ? formatQuizTime(opensAt, formatter) : t('builder.now') },
-    { label: t('builder.dueAt'), text: formatQuizTime(dueAt, formatter) },
-  ];
-  return (
-    <Card variant="summary" gap="md">
-      <AppText variant="title" color="onInverse">
-        {joinDetails(
-          t('common:questionCount', { count: questions.length }),
-          t('studentCount', { count: assigneeIds.length }),
-        )}
-      </AppText>
-      <Row gap="md" align="flex-start">
-        {times.map(({ label, text }) => (
-          <Column key={label} isFlexible>
-            <AppText variant="caption" color="onInverseMuted">
-              {label}
-            </AppText>
-            <AppText variant="heading" color="highlight">
-              {text}
-            </AppText>
-          </Column>
-        ))}
-      </Row>
-    </Card>
-  );
-}
+import { PreviewSummary } from './PreviewSummary';
 
 export function PreviewStep({
   form,

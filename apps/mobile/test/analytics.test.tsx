@@ -140,7 +140,7 @@ describe('insights', () => {
     const server = createInMemoryServer(STUDENT);
     server.setResponse(resultRoutes.getResult, createResult(1, { netChange: -3, averageChange: -7 }));
     await renderScreen(server, 'ExamDetail', { studentId: STUDENT.id, examId: createId(1) });
-    expect(await screen.findByText('3.00 nets down, but the average fell 7.00.')).toBeOnTheScreen();
+    expect(await screen.findByText('Net fell 3.00, but the average fell 7.00.')).toBeOnTheScreen();
   });
 
   test("a comparison adds up the average's changes between its first and last exam", async () => {
@@ -158,7 +158,7 @@ describe('insights', () => {
       studentId: STUDENT.id,
       examIds: [createId(1), createId(3)],
     });
-    expect(await screen.findByText('10.00 nets up, and the average rose 3.00.')).toBeOnTheScreen();
+    expect(await screen.findByText('Net rose 10.00, and the average rose 3.00.')).toBeOnTheScreen();
   });
 
   test('the strength map marks a weak topic with a missed lesson', async () => {
@@ -186,7 +186,7 @@ describe('insights', () => {
       ]),
     );
     await renderScreen(server, 'FollowUps');
-    await screen.findByText('Falling against the average');
+    await screen.findByText('Falling behind');
     await pressControl('radio', 'Absences');
     expect(listStudentNames()).toEqual(['Berk Kaya']);
   });

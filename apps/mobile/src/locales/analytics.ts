@@ -35,8 +35,8 @@ export const analytics = defineTranslations({
       missed: '{{count}} yapılmadı',
     },
     relative: {
-      change: 'Kurum ortalamasına göre {{change}}',
-      shortChange: 'Ort. göre {{change}}',
+      change: 'Ortalamaya göre değişim: {{change}}',
+      shortChange: 'Göreli değişim {{change}}',
       sentence: '{{student}}, {{average}}.',
       contrastSentence: '{{student}} ama {{average}}.',
       student: { up: 'Neti {{net}} arttı', down: 'Neti {{net}} düştü', unchanged: 'Neti değişmedi' },
@@ -51,7 +51,7 @@ export const analytics = defineTranslations({
       title: 'Takip edilecek öğrenciler',
       showAll: 'Tümü ({{count}})',
       kinds: { decline: 'Düşüş', absences: 'Devamsızlık', program: 'Program' },
-      shortDecline: 'Ortalamaya göre geriliyor',
+      shortDecline: 'Geride kalıyor',
       reasons: {
         decline: 'Son {{examCount}} {{examType}} denemesinde ortalamaya göre {{net}} net geriledi',
         absences: 'Son {{absenceDayCount}} günde {{lessonCount}} derse katılmadı',
@@ -108,11 +108,11 @@ export const analytics = defineTranslations({
       missed: '{{count}} missed',
     },
     relative: {
-      change: "{{change}} against the institution's average",
-      shortChange: '{{change}} vs. avg.',
+      change: 'Change vs. the average: {{change}}',
+      shortChange: 'Relative change {{change}}',
       sentence: '{{student}}, and {{average}}.',
       contrastSentence: '{{student}}, but {{average}}.',
-      student: { up: '{{net}} nets up', down: '{{net}} nets down', unchanged: 'No change in net' },
+      student: { up: 'Net rose {{net}}', down: 'Net fell {{net}}', unchanged: 'Net did not change' },
       average: {
         up: 'the average rose {{net}}',
         down: 'the average fell {{net}}',
@@ -129,7 +129,7 @@ export const analytics = defineTranslations({
       title: 'Students to follow up',
       showAll: 'All ({{count}})',
       kinds: { decline: 'Falling', absences: 'Absences', program: 'Program' },
-      shortDecline: 'Falling against the average',
+      shortDecline: 'Falling behind',
       reasons: {
         decline: 'Fell {{net}} nets against the average over {{examCount}} {{examType}} exams',
         absences: 'Missed {{lessonCount}} lessons in {{absenceDayCount}} days',

@@ -25,7 +25,7 @@ export const reports = defineTranslations({
       fileName: 'davet fişleri',
     },
     errors: {
-      report_exam_unpublished: 'Sonuç belgesi, deneme yayımlandıktan sonra alınabilir.',
+      report_exam_unpublished: 'Sonuç belgesi, deneme yayınlandıktan sonra alınabilir.',
       report_has_no_results: 'Bu seçimde rapora girecek bir sonuç yok.',
       class_has_no_pending_users: 'Bu sınıfta davet bekleyen öğrenci ya da veli yok.',
     },

@@ -5,6 +5,7 @@ import type { NetPoint, NetSeries, ProgressReport } from '@netrota/core/api/resu
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
+import { joinDetails } from '../../utils/joinDetails';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { LineChart } from '../charts/LineChart';
@@ -17,6 +18,7 @@ export interface ReferenceSeries {
 }
 
 interface NetChartCardProps {
+  title?: string;
   series: NetSeries;
   exams: ProgressReport['exams'];
   color: ColorName;
@@ -55,7 +57,14 @@ function LegendItem({
 }
 
 /** The average net, the trend and the chart of one series. */
-export function NetChartCard({ series, exams, color, seriesLabel, reference }: NetChartCardProps): ReactNode {
+export function NetChartCard({
+  title,
+  series,
+  exams,
+  color,
+  seriesLabel,
+  reference,
+}: NetChartCardProps): ReactNode {
   const { t } = useTranslation('results');
   const { formatNet, formatDate } = useFormatter();
   if (series.averageNet === null) return null;
@@ -75,9 +84,9 @@ export function NetChartCard({ series, exams, color, seriesLabel, reference }: N
   });
   return (
     <Card gap="sm">
-      <Row justify="space-between">
-        <Column>
-          <AppText variant="caption">{t('progress.averageNet')}</AppText>
+      <Row gap="sm">
+        <Column isFlexible>
+          <AppText variant="caption">{joinDetails(title, t('progress.averageNet'))}</AppText>
           <Row gap="xs" align="baseline">
             <AppText variant="figure">{formatNet(series.averageNet)}</AppText>
             <AppText variant="caption">{`/ ${maxNet}`}</AppText>

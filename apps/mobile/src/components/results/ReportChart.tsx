@@ -49,6 +49,7 @@ export function ReportChart({
       <ChipGroup options={options} value={subject?.subjectId ?? null} onChange={onSubjectChange} />
       <NetChartCard
         key={subject?.subjectId}
+        title={subject && formatSubject(subject.subjectId)}
         series={subject ?? report.total}
         exams={report.exams}
         color={subject ? getSubjectAppearance(subject.subjectId).color : 'primary'}

@@ -13,15 +13,21 @@ export interface ReportSelection {
 
 interface ReportViewProps extends ReportSelection {
   skeleton: SkeletonBlock[];
+  /** A new value returns the content to its top. */
+  scrollKey?: number;
   children: (report: ProgressReport) => ReactNode;
 }
 
 /** Loads the report that Progress and the Strength map share, and handles a scope without exams. */
-export function ReportView({ studentId, scope, skeleton, children }: ReportViewProps): ReactNode {
+export function ReportView({ studentId, scope, skeleton, scrollKey, children }: ReportViewProps): ReactNode {
   const reportQuery = useProgress(studentId, scope);
   return (
     <QueryView query={reportQuery} skeleton={skeleton}>
-      {(report) => <ScreenScroll>{report.examCount === 0 ? <EmptyScope /> : children(report)}</ScreenScroll>}
+      {(report) => (
+        <ScreenScroll key={scrollKey}>
+          {report.examCount === 0 ? <EmptyScope /> : children(report)}
+        </ScreenScroll>
+      )}
     </QueryView>
   );
 }

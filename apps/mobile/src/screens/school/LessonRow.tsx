@@ -5,12 +5,12 @@ import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { SubjectTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { useIsCompactLayout } from '../../hooks/useIsCompactLayout';
 import { useToday } from '../../hooks/useTurkeyClock';
 import { useUser } from '../../hooks/useUser';
 import { joinDetails } from '../../utils/joinDetails';
 import { useLessonFormatter } from '../schedule/useLessonFormatter';
 import { getAttendanceState, STATE_APPEARANCES } from './attendanceAppearance';
-import { useIsCompactLayout } from './useIsCompactLayout';
 import { useOpenLesson } from './useOpenLesson';
 
 interface LessonRowProps {

@@ -47,6 +47,13 @@ export function ClassProgress({ classId, className, scope }: ClassProgressProps)
   const { t } = useTranslation('analytics');
   const reportQuery = useClassProgress(classId, scope);
   const [selectedSubjectId, setSelectedSubjectId] = useState<string | null>(null);
+  const [scrollKey, setScrollKey] = useState(0);
+
+  // The subject rows are below the chart, which a new key scrolls back into view.
+  function showSubjectChart(pressedSubjectId: string): void {
+    setSelectedSubjectId(pressedSubjectId);
+    setScrollKey(scrollKey + 1);
+  }
 
   function renderReport(report: ClassReport): ReactNode {
     if (report.examCount === 0) return <EmptyReport scope={scope} />;
@@ -66,7 +73,7 @@ export function ClassProgress({ classId, className, scope }: ClassProgressProps)
           }}
         />
         <WeakestTopics classId={classId} subjectId={subjectId} topics={report.topics} />
-        {!subject && <SubjectRates subjects={report.subjects} onSubjectPress={setSelectedSubjectId} />}
+        {!subject && <SubjectRates subjects={report.subjects} onSubjectPress={showSubjectChart} />}
         <CardList>
           <ClassProgressReportRow classId={classId} className={className} scope={scope} />
         </CardList>
@@ -76,7 +83,7 @@ export function ClassProgress({ classId, className, scope }: ClassProgressProps)
 
   return (
     <QueryView query={reportQuery} skeleton={['chart', 'rows']}>
-      {(report) => <ScreenScroll>{renderReport(report)}</ScreenScroll>}
+      {(report) => <ScreenScroll key={scrollKey}>{renderReport(report)}</ScreenScroll>}
     </QueryView>
   );
 }

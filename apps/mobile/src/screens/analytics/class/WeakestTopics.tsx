@@ -11,6 +11,7 @@ import {
 import { AppText } from '../../../components/AppText';
 import { CardList } from '../../../components/Card';
 import { SubjectTile } from '../../../components/IconTile';
+import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
 import { RateBadge } from '../../../components/results/RateBadge';
@@ -50,8 +51,10 @@ export function WeakestTopics({ classId, subjectId, topics }: WeakestTopicsProps
 
   return (
     <>
-      <SectionHeader title={t('class.weakestTopics')} />
-      {canCreateQuiz && <AppText variant="caption">{t('class.quizHint')}</AppText>}
+      <Column>
+        <SectionHeader title={t('class.weakestTopics')} />
+        {canCreateQuiz && <AppText variant="caption">{t('class.quizHint')}</AppText>}
+      </Column>
       <CardList>
         {weakestTopics.map((topic) => (
           <ListRow

@@ -1,12 +1,14 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { getStudyItemName } from '@netrota/core/domain/priorities';
 import { sumTargetQuestions } from '@netrota/core/domain/program';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { CardList } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Row } from '../../../components/Layout';
 import { SectionHeader } from '../../../components/SectionHeader';
@@ -29,6 +31,11 @@ export function DraftDay({ day, program, tasks, onChange }: DraftProps & { day: 
     onChange(sheet?.task ? editTask(tasks, sheet.task, content, days) : addTasks(tasks, content, days));
   }
 
+  const doneMark = (
+    <View accessible role="img" aria-label={t('statuses.done')}>
+      <Icon icon={CircleCheck} color="success" size={16} />
+    </View>
+  );
   return (
     <>
       <SectionHeader
@@ -40,7 +47,7 @@ export function DraftDay({ day, program, tasks, onChange }: DraftProps & { day: 
           <Row key={task.id}>
             <TaskDescription
               task={task}
-              captionAccessory={task.status === 'done' && <Badge tone="success" label={t('statuses.done')} />}
+              captionAccessory={task.status === 'done' && doneMark}
               onPress={() => setSheet({ task })}
             />
             <IconButton

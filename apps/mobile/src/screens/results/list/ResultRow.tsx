@@ -9,6 +9,7 @@ import { Column } from '../../../components/Layout';
 import { ListRow } from '../../../components/ListRow';
 import { ChangeBadge } from '../../../components/results/ChangeBadge';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { joinDetails } from '../../../utils/joinDetails';
 
 type ResultRowProps = { result: ResultSummary } & Pick<
@@ -18,23 +19,21 @@ type ResultRowProps = { result: ResultSummary } & Pick<
 
 export function ResultRow({ result, ...rowProps }: ResultRowProps): ReactNode {
   const { t } = useTranslation(['results', 'analytics']);
-  const { formatNet, formatSignedNet } = useFormatter();
+  const { formatDate, formatNet, formatSignedNet } = useFormatter();
+  const isCompact = useIsCompactLayout();
   const progress = calculateRelativeProgress(result);
   const trailing = (
     <Column align="flex-end">
       <AppText variant="heading">{formatNet(result.totalNet)}</AppText>
-      {result.isPartial ? (
-        <Badge tone="warning" label={t('partial')} />
-      ) : (
-        <ChangeBadge change={result.netChange} />
-      )}
+      {result.isPartial && <Badge tone="warning" label={t('partial')} />}
+      {!result.isPartial && !rowProps.selection && <ChangeBadge change={result.netChange} />}
     </Column>
   );
   return (
     <ListRow
       title={result.title}
-      subtitle={joinDetails(result.type, result.publisher)}
-      leading={<DateTile date={result.date} />}
+      subtitle={joinDetails(isCompact && formatDate(result.date, 'short'), result.type, result.publisher)}
+      leading={!isCompact && <DateTile date={result.date} />}
       trailing={trailing}
       {...rowProps}
     >

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ProgressReport } from '@netrota/core/api/results';
 import { CardList } from '../../../components/Card';
@@ -15,47 +15,49 @@ interface ProgressViewProps extends ReportSelection {
   onSubjectChange: (subjectId: string | null) => void;
 }
 
-function ProgressContent({
-  report,
-  studentId,
-  scope,
-  subjectId,
-  onSubjectChange,
-}: ProgressViewProps & { report: ProgressReport }): ReactNode {
+export function ProgressView({ studentId, scope, subjectId, onSubjectChange }: ProgressViewProps): ReactNode {
   const { t } = useTranslation('results');
-  const subject = findChartSubject(report, subjectId);
-  return (
-    <>
-      <ReportChart
-        report={report}
-        scope={scope}
-        subject={subject}
-        onSubjectChange={onSubjectChange}
-        seriesLabel={t('progress.student')}
-      />
-      {subject ? (
-        <>
-          <SectionHeader title={t('progress.topics')} detail={t('progress.weakestFirst')} />
-          <TopicTable
-            studentId={studentId}
-            subjectId={subject.subjectId}
-            topics={report.topics.filter((topic) => topic.subjectId === subject.subjectId)}
-          />
-        </>
-      ) : (
-        <SubjectRates subjects={report.subjects} onSubjectPress={onSubjectChange} />
-      )}
-      <CardList>
-        <ProgressReportRow studentId={studentId} scope={scope} />
-      </CardList>
-    </>
-  );
-}
+  const [scrollKey, setScrollKey] = useState(0);
 
-export function ProgressView(props: ProgressViewProps): ReactNode {
+  // The subject rows are below the chart, which a new key scrolls back into view.
+  function showSubjectChart(pressedSubjectId: string): void {
+    onSubjectChange(pressedSubjectId);
+    setScrollKey(scrollKey + 1);
+  }
+
+  function renderReport(report: ProgressReport): ReactNode {
+    const subject = findChartSubject(report, subjectId);
+    return (
+      <>
+        <ReportChart
+          report={report}
+          scope={scope}
+          subject={subject}
+          onSubjectChange={onSubjectChange}
+          seriesLabel={t('progress.student')}
+        />
+        {subject ? (
+          <>
+            <SectionHeader title={t('progress.topics')} detail={t('progress.weakestFirst')} />
+            <TopicTable
+              studentId={studentId}
+              subjectId={subject.subjectId}
+              topics={report.topics.filter((topic) => topic.subjectId === subject.subjectId)}
+            />
+          </>
+        ) : (
+          <SubjectRates subjects={report.subjects} onSubjectPress={showSubjectChart} />
+        )}
+        <CardList>
+          <ProgressReportRow studentId={studentId} scope={scope} />
+        </CardList>
+      </>
+    );
+  }
+
   return (
-    <ReportView studentId={props.studentId} scope={props.scope} skeleton={['chart', 'rows']}>
-      {(report) => <ProgressContent {...props} report={report} />}
+    <ReportView studentId={studentId} scope={scope} skeleton={['chart', 'rows']} scrollKey={scrollKey}>
+      {renderReport}
     </ReportView>
   );
 }

@@ -8,12 +8,12 @@ import { AppText } from '../../../components/AppText';
 import { Avatar } from '../../../components/Avatar';
 import { Column, Row } from '../../../components/Layout';
 import { PressableScale } from '../../../components/PressableScale';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { useStudentCaption } from '../../../hooks/useStudentCaption';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { MARK_TONES } from '../attendanceAppearance';
 import { MarkBadge } from '../MarkBadge';
-import { useIsCompactLayout } from '../useIsCompactLayout';
 import type { MarkDraft } from './markDraft';
 
 interface RosterRowProps {

@@ -21,6 +21,18 @@ const DATE_PATTERNS = {
 
 const ENGLISH_DATE_PATTERNS = { ...DATE_PATTERNS, withWeekday: 'EEEE d MMMM' };
 
+/** Indexed from Sunday. date-fns abbreviates Saturday as "Cts", which Turkish calendars do not use. */
+const TURKISH_SHORT_WEEKDAYS = ['Paz', 'Pzt', 'Sal', 'Çar', 'Per', 'Cum', 'Cmt'] as const;
+
+const TURKISH_DATE_LOCALE: typeof tr = {
+  ...tr,
+  localize: {
+    ...tr.localize,
+    day: (day, options) =>
+      options?.width === 'abbreviated' ? TURKISH_SHORT_WEEKDAYS[day] : tr.localize.day(day, options),
+  },
+};
+
 /** Turns values into the text that users see, in the app, in notifications and in reports. */
 export interface Formatter {
   formatNet: (net: number) => string;
@@ -48,7 +60,7 @@ function createFormatter(locale: Locale): Formatter {
     formatPercent: (percent) => (isTurkish ? `%${percent}` : `${percent}%`),
     formatDate: (date, style) =>
       format(parseISO(date), datePatterns[style], {
-        locale: isTurkish ? tr : enGB,
+        locale: isTurkish ? TURKISH_DATE_LOCALE : enGB,
       }),
     formatTime: (time) => (isTurkish ? time.replace(':', '.') : time),
     formatSubject: (subjectId) => getSubjectName(subjectId, locale),

@@ -27,9 +27,12 @@ function createTestClock() {
 }
 
 /** Builds the API on a clone of the migrated template database. Call it once, at the top of a test file. */
-export async function startTestServer(overrides: Partial<Dependencies> = {}) {
+export async function startTestServer(
+  overrides: Partial<Dependencies> = {},
+  templateName = inject('templateDatabaseName'),
+) {
   const databaseName = `netrota_test_${randomUUID().replaceAll('-', '')}`;
-  await createDatabaseIfAbsent(databaseName, inject('templateDatabaseName'));
+  await createDatabaseIfAbsent(databaseName, templateName);
   const clock = createTestClock();
   const dependencies = { ...createDevDependencies(databaseName), clock, ...overrides };
   const { pools, outbox } = dependencies;

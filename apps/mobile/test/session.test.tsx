@@ -38,6 +38,15 @@ async function cacheResultList(server) {
   return app;
 }
 
+async function requestWithRevokedSession() {
+  const server = createServerWithResult();
+  await renderApp(server);
+  await advanceTime(100);
+  server.expireAccessToken();
+  server.setError(authRoutes.refresh, 'invalid_refresh_token');
+  await pressControl('tab', 'Exams');
+}
+
 describe('sign-in', () => {
   test.each([
     { user: STUDENT, headerText: 'Hello, Elif' },
@@ -123,13 +132,13 @@ describe('tokens', () => {
   });
 
   test('returns to sign-in when the refresh token is refused', async () => {
-    const server = createServerWithResult();
-    await renderApp(server);
-    await advanceTime(100);
-    server.expireAccessToken();
-    server.setError(authRoutes.refresh, 'invalid_refresh_token');
-    await pressControl('tab', 'Exams');
+    await requestWithRevokedSession();
     expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  test('says that the session has ended when the refresh token is refused', async () => {
+    await requestWithRevokedSession();
+    expect(await screen.findByText('Your session has ended. Sign in again.')).toBeOnTheScreen();
   });
 
   test('opens sign-in when the keychain holds a malformed secret', async () => {

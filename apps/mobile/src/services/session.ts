@@ -7,6 +7,7 @@ import {
 } from '@netrota/core/api/auth';
 import { hydrateStores, resetUserStores } from '../store/persistedStores';
 import { useSessionStore } from '../store/sessionStore';
+import { showErrorToast } from '../utils/toast';
 import type { PlatformServices } from './platformServices';
 import { deleteQueryCache } from './queryPersistence';
 import { hasErrorCode, RequestError } from './RequestError';
@@ -69,7 +70,10 @@ export function createSessionManager({ httpClient, secureStore, storage }: Platf
       if (tokens !== usedTokens) throw new RequestError('unauthenticated', null);
       await saveSession(sessionSchema.parse(response));
     } catch (error) {
-      if (hasErrorCode(error, 'invalid_refresh_token') && tokens === usedTokens) await clearSession();
+      if (hasErrorCode(error, 'invalid_refresh_token') && tokens === usedTokens) {
+        await clearSession();
+        showErrorToast(error);
+      }
       throw error;
     }
   }

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { CONTROL_HEIGHT, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { CheckMark } from './CheckMark';
@@ -13,6 +14,8 @@ interface ListRowProps {
   subtitle?: string | null;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Shown before `trailing`, or below the subtitle in the compact layout. */
+  badge?: ReactNode;
   /** Shown below the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -26,11 +29,13 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  badge,
   children,
   onPress,
   selection,
   isDisabled,
 }: ListRowProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   const content = (
     <>
       {leading}
@@ -38,7 +43,9 @@ export function ListRow({
         <AppText variant="rowTitle">{title}</AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         {children}
+        {isCompact && badge ? <View style={styles.badgeLine}>{badge}</View> : null}
       </Column>
+      {!isCompact && badge}
       {trailing}
     </>
   );
@@ -69,4 +76,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  badgeLine: { alignItems: 'flex-start', paddingTop: SPACING.xs },
 });

@@ -1,12 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { Icon } from './Icon';
 import { IconTile } from './IconTile';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 
 interface StatTileProps {
   icon: LucideIcon;
@@ -18,11 +20,15 @@ interface StatTileProps {
 
 /** Place two in a `<Row gap="md" align="stretch">`. */
 export function StatTile({ icon, color, value, label, onPress }: StatTileProps): ReactNode {
+  const isCompact = useIsCompactLayout();
   return (
     <Card gap="md" onPress={onPress} accessibilityLabel={`${label}: ${value}`} style={styles.tile}>
-      <IconTile icon={icon} color={color} />
+      {!isCompact && <IconTile icon={icon} color={color} />}
       <Column isFlexible>
-        <AppText variant="heading">{value}</AppText>
+        <Row gap="sm">
+          {isCompact && <Icon icon={icon} color={color} />}
+          <AppText variant="heading">{value}</AppText>
+        </Row>
         <AppText variant="caption">{label}</AppText>
       </Column>
     </Card>

@@ -12,7 +12,7 @@ import { Row } from './Layout';
 function ToastCard({ text, tone }: { text?: string; tone: 'success' | 'error' }): ReactNode {
   const styles = useStyles();
   return (
-    <Row gap="md" style={[styles.toast, styles[tone]]}>
+    <Row gap="md" justify="center" style={[styles.toast, styles[tone]]}>
       <Icon icon={tone === 'success' ? CircleCheck : CircleAlert} color={tone} />
       <AppText variant="label" color={tone}>
         {text}
@@ -34,6 +34,7 @@ export function ToastHost(): ReactNode {
 
 const useStyles = createStyleHook((colors) => ({
   toast: {
+    alignSelf: 'stretch',
     minHeight: CONTROL_HEIGHT,
     marginHorizontal: SPACING.lg,
     paddingHorizontal: SPACING.lg,

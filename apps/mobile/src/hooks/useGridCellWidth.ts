@@ -1,9 +1,7 @@
-import { useWindowDimensions, type DimensionValue } from 'react-native';
+import type { DimensionValue } from 'react-native';
+import { useIsCompactLayout } from './useIsCompactLayout';
 
-const MIN_THREE_COLUMN_WIDTH = 360;
-
-/** The cell width of a three-column grid, which has two columns on a narrow screen or with large text. */
+/** The cell width of a three-column grid, which has two columns in the compact layout. */
 export function useGridCellWidth(): DimensionValue {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale >= MIN_THREE_COLUMN_WIDTH ? '33.33%' : '50%';
+  return useIsCompactLayout() ? '50%' : '33.33%';
 }

@@ -23,7 +23,7 @@ export const institution = defineTranslations({
     links: {
       Terms: { title: 'Dönemler', hint: 'Karne ve devamsızlık dönemleri' },
       OwnTopics: { title: 'Kurumun konuları', hint: 'Müfredata eklediğiniz konular' },
-      ReportCardImport: { title: 'Karne yükle', hint: 'Notları Excel ya da CSV dosyasından aktarın' },
+      ReportCardImport: { title: 'Karne yükle', hint: 'Excel ya da CSV dosyasından' },
       Announcement: { title: 'Duyurular', hint: 'Bir sınıfa ya da tüm kuruma' },
       DeliveryLog: { title: 'Gönderim kayıtları', hint: 'Bildirim ve WhatsApp gönderimleri' },
       DeletionRequests: { title: 'Veri silme talepleri', hint: 'Kullanıcıların talepleri' },

@@ -4,8 +4,7 @@ export const people = defineTranslations({
   tr: {
     segments: { users: 'Kullanıcılar', classes: 'Sınıflar' },
     roles: { student: 'Öğrenci', parent: 'Veli', teacher: 'Öğretmen', admin: 'Yönetici' },
-    statuses: { active: 'Etkin', pending: 'Etkinleştirmedi', deactivated: 'Pasif' },
-    statusBadges: { active: 'Etkin', pending: 'Bekliyor', deactivated: 'Pasif' },
+    statuses: { active: 'Etkin', pending: 'Bekliyor', deactivated: 'Pasif' },
     studyFields: { none: 'Yok', SAY: 'SAY', EA: 'EA', SOZ: 'SÖZ' },
     languages: { tr: 'Türkçe', en: 'İngilizce' },
     addUser: 'Kişi ekle',
@@ -168,8 +167,7 @@ export const people = defineTranslations({
   en: {
     segments: { users: 'Users', classes: 'Classes' },
     roles: { student: 'Student', parent: 'Parent', teacher: 'Teacher', admin: 'Admin' },
-    statuses: { active: 'Active', pending: 'Not yet activated', deactivated: 'Deactivated' },
-    statusBadges: { active: 'Active', pending: 'Pending', deactivated: 'Deactivated' },
+    statuses: { active: 'Active', pending: 'Pending', deactivated: 'Deactivated' },
     studyFields: { none: 'None', SAY: 'SAY', EA: 'EA', SOZ: 'SÖZ' },
     languages: { tr: 'Turkish', en: 'English' },
     addUser: 'Add person',
@@ -184,7 +182,7 @@ export const people = defineTranslations({
       pendingNotice_one: '{{count}} person has not activated yet. Send an invite.',
       noMatchMessage: 'Check the spelling or change the filters.',
       emptyTitle: 'Nobody else is here yet',
-      emptyMessage: 'Upload your student list to create classes, students and parents at once.',
+      emptyMessage: 'Import your student list to create classes, students and parents at once.',
     },
     fields: {
       role: 'Role',

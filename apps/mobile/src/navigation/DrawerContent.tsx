@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Avatar } from '../components/Avatar';
 import { BrandMark } from '../components/BrandMark';
+import { Button } from '../components/Button';
 import { CardList } from '../components/Card';
 import { IconTile } from '../components/IconTile';
 import { Column, Row } from '../components/Layout';
@@ -30,6 +31,11 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
     navigation.navigate(name);
   }
 
+  function closeAndSignOut(): void {
+    navigation.closeDrawer();
+    requestSignOut();
+  }
+
   return (
     <Column isFlexible style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
       <GradientBackground />
@@ -46,7 +52,7 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
             </AppText>
           </Column>
         </Column>
-        <Column isFlexible>
+        <Column isFlexible gap="md">
           <CardList>
             <ListRow
               title={t('notifications')}
@@ -58,15 +64,8 @@ export function DrawerContent({ navigation }: DrawerContentComponentProps): Reac
               leading={<IconTile icon={Settings} color="teal" />}
               onPress={() => openScreen('Settings')}
             />
-            <ListRow
-              title={t('signOut')}
-              leading={<IconTile icon={LogOut} color="error" />}
-              onPress={() => {
-                navigation.closeDrawer();
-                requestSignOut();
-              }}
-            />
           </CardList>
+          <Button variant="secondary" icon={LogOut} label={t('signOut')} onPress={closeAndSignOut} />
         </Column>
         <Row gap="sm">
           <BrandMark size={28} />

@@ -24,6 +24,9 @@ import { MainDrawer } from './MainDrawer';
 import { navigationRef, Stack } from './routes';
 import { useNavigationTheme } from './useNavigationTheme';
 
+// From iOS 26 on, a swipe anywhere goes back by default, which would include scrubbing a chart.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 /** Mounted once per user, so no cached query can reach the next user. */
 export function SignedInApp({ user }: { user: Profile }): ReactNode {
   const services = useServices();
@@ -33,7 +36,7 @@ export function SignedInApp({ user }: { user: Profile }): ReactNode {
     <UserContext value={user}>
       <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
         <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
             <Stack.Screen name="Main" component={MainDrawer} />
             {accountScreens}
             {analyticsScreens}

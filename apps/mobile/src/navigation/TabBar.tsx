@@ -6,11 +6,13 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { PressableScale } from '../components/PressableScale';
 import { useTabBarOffset } from '../components/screen/useBottomInset';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import { MIN_TOUCH_SIZE, RADII, SPACING, TAB_BAR_HEIGHT } from '../theme/metrics';
 import { createStyleHook } from '../theme/useTheme';
 import type { TabDefinition } from './tabDefinitions';
 
-const ACTIVE_CIRCLE_SIZE = 54;
+const REGULAR_METRICS = { circleSize: 54, margin: SPACING.lg };
+const COMPACT_METRICS = { circleSize: 46, margin: SPACING.sm };
 
 export function TabBar({
   state,
@@ -20,10 +22,11 @@ export function TabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   const bottomOffset = useTabBarOffset();
+  const { circleSize, margin } = useIsCompactLayout() ? COMPACT_METRICS : REGULAR_METRICS;
   return (
     <>
       <View style={[styles.backdrop, { height: bottomOffset + RADII.summary }]} />
-      <View role="tablist" style={[styles.bar, { bottom: bottomOffset }]}>
+      <View role="tablist" style={[styles.bar, { bottom: bottomOffset, left: margin, right: margin }]}>
         {tabs.map(({ name, labelKey, icon }, index) => {
           const isActive = index === state.index;
           const label = t(`tabs.${labelKey}`);
@@ -39,11 +42,11 @@ export function TabBar({
               style={styles.tab}
             >
               {isActive ? (
-                <View style={styles.activeCircle}>
+                <View style={[styles.activeCircle, { width: circleSize, height: circleSize }]}>
                   <Icon icon={icon} color="onPrimaryAccent" size={24} />
                 </View>
               ) : (
-                <View style={styles.inactiveContent}>
+                <View style={[styles.inactiveContent, { minWidth: circleSize }]}>
                   <Icon icon={icon} color="onSurfaceMuted" size={22} />
                   <AppText variant="tiny" color="onSurfaceMuted" numberOfLines={1} allowFontScaling={false}>
                     {label}
@@ -62,8 +65,6 @@ const useStyles = createStyleHook((colors) => ({
   backdrop: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.background },
   bar: {
     position: 'absolute',
-    left: SPACING.lg,
-    right: SPACING.lg,
     height: TAB_BAR_HEIGHT,
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
@@ -81,10 +82,8 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  inactiveContent: { minWidth: ACTIVE_CIRCLE_SIZE, alignItems: 'center', gap: SPACING.xs },
+  inactiveContent: { alignItems: 'center', gap: SPACING.xs },
   activeCircle: {
-    width: ACTIVE_CIRCLE_SIZE,
-    height: ACTIVE_CIRCLE_SIZE,
     borderRadius: RADII.pill,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ export function useTabBarOffset(): number {
   return Math.max(useSafeAreaInsets().bottom, SPACING.md);
 }
 
-function useHasTabBar(): boolean {
+export function useHasTabBar(): boolean {
   return useContext(BottomTabBarHeightContext) !== undefined;
 }
 

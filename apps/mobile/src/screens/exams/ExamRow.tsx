@@ -31,7 +31,7 @@ export function ExamRow({ exam }: { exam: ExamSummary }): ReactNode {
         t('resultCount', { count: exam.resultCount }),
         exam.averageNet !== null && t('averageValue', { net: formatNet(exam.averageNet) }),
       )}
-      trailing={<ExamStatusBadge exam={exam} />}
+      badge={<ExamStatusBadge exam={exam} />}
       onPress={() => navigation.navigate('ExamOverview', { examId: exam.id })}
     />
   );

@@ -24,7 +24,7 @@ export function useUserCaption(user: UserSummary): string {
 
 export function UserStatusBadge({ status }: { status: UserStatus }): ReactNode {
   const { t } = useTranslation('people');
-  return <Badge tone={STATUS_TONES[status]} label={t(`statusBadges.${status}`)} />;
+  return <Badge tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />;
 }
 
 interface UserRowProps {
@@ -40,7 +40,7 @@ export function UserRow({ user, onPress, isChecked }: UserRowProps): ReactNode {
       title={user.fullName}
       subtitle={useUserCaption(user)}
       leading={<Avatar name={user.fullName} />}
-      trailing={user.status !== 'active' && <UserStatusBadge status={user.status} />}
+      badge={user.status !== 'active' && <UserStatusBadge status={user.status} />}
       selection={isChecked === undefined ? undefined : { role: 'checkbox', isChecked }}
       onPress={onPress}
     />

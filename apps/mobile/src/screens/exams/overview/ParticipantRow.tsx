@@ -29,18 +29,13 @@ export function ParticipantRow({
     else navigation.navigate('ExamDetail', { examId: exam.id, studentId, studentName: fullName });
   }
 
-  const trailing = totalNet !== null && (
-    <>
-      {isPartial && <Badge tone="warning" label={t('partial')} />}
-      <AppText variant="heading">{formatNet(totalNet)}</AppText>
-    </>
-  );
   return (
     <ListRow
       title={fullName}
       subtitle={formatStudentCaption(participant)}
       leading={<Avatar name={fullName} />}
-      trailing={trailing}
+      badge={isPartial && <Badge tone="warning" label={t('partial')} />}
+      trailing={totalNet !== null && <AppText variant="heading">{formatNet(totalNet)}</AppText>}
       onPress={isAdmin || totalNet !== null ? openResult : undefined}
     />
   );

@@ -42,7 +42,7 @@ export function TermsScreen({ navigation }: ScreenProps<'Terms'>): ReactNode {
       <ListRow
         title={term.name}
         subtitle={`${formatDate(term.startDate, 'long')} – ${formatDate(term.endDate, 'long')}`}
-        trailing={containsDate(term, today) && <Badge tone="highlight" label={t('terms.current')} />}
+        badge={containsDate(term, today) && <Badge tone="highlight" label={t('terms.current')} />}
         onPress={() => navigation.navigate('TermForm', { term })}
       />
     );

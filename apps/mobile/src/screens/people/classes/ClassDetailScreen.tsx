@@ -33,7 +33,7 @@ export function ClassDetailScreen({ route, navigation }: ScreenProps<'ClassDetai
           student.studyField && t(`studyFields.${student.studyField}`),
         )}
         leading={<Avatar name={student.fullName} />}
-        trailing={student.status === 'pending' && <UserStatusBadge status={student.status} />}
+        badge={student.status === 'pending' && <UserStatusBadge status={student.status} />}
         onPress={() => navigation.navigate('UserDetail', { userId: student.id })}
       />
     );

@@ -32,7 +32,7 @@ export function ClassList(): ReactNode {
           t('classes.teacherCount', { count: teacherIds.length }),
         )}
         leading={<IconTile icon={Users} color={TRACK_COLORS[examTrack]} />}
-        trailing={<Badge tone="neutral" label={examTrack} />}
+        badge={<Badge tone="neutral" label={examTrack} />}
         onPress={() => navigation.navigate('ClassDetail', { classId: id })}
       />
     );

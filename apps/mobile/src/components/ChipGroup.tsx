@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { createStyleHook } from '../theme/useTheme';
 import { AppText } from './AppText';
@@ -13,6 +13,14 @@ interface ChipGroupProps<Value> extends ChoiceProps<Value> {
 
 export function ChipGroup<Value>({ options, value, onChange, isWrapping }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
+  const scrollRef = useRef<ScrollView>(null);
+  const { width: windowWidth } = useWindowDimensions();
+
+  function scrollChipIntoView({ x, width }: LayoutRectangle): void {
+    if (x + width > windowWidth)
+      scrollRef.current?.scrollTo({ x: x - (windowWidth - width) / 2, animated: false });
+  }
+
   const chips = (
     <View role="radiogroup" style={[styles.group, isWrapping ? styles.wrapping : styles.scrollContent]}>
       {options.map((option) => {
@@ -23,6 +31,9 @@ export function ChipGroup<Value>({ options, value, onChange, isWrapping }: ChipG
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => {
+              if (isSelected) scrollChipIntoView(nativeEvent.layout);
+            }}
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>
@@ -38,6 +49,7 @@ export function ChipGroup<Value>({ options, value, onChange, isWrapping }: ChipG
   if (isWrapping) return chips;
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -76,7 +76,7 @@ describe('the key editor', () => {
     const server = createServer();
     await renderScreen(server, 'AnswerKey', { examId: EXAM.id });
     await pressControl('tab', 'Topics');
-    await pressButton(/^1\s*Select a topic/);
+    await pressButton('1');
     await pressControl('radio', /Exponent/);
     expect(await screen.findByRole('heading', { name: 'Question 2' })).toBeOnTheScreen();
   });

@@ -142,7 +142,7 @@ export const answerKeys = defineTranslations({
     editor: {
       import: 'Import from a file',
       importHint: 'The publisher’s Excel or CSV file',
-      tabs: { answers: 'Answers', topics: 'Topics', booklets: 'Booklets', cancellations: 'Cancel' },
+      tabs: { answers: 'Answers', topics: 'Topics', booklets: 'Booklets', cancellations: 'Scoring' },
       answerText: 'Type or paste the answers of booklet A',
       alternativeBlock: 'Has extra philosophy questions',
       alternativeBlockHint: 'The second half of the list is answered instead of religion.',

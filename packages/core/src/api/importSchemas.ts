@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MAX_COLUMN_COUNT, MAX_ROW_COUNT } from '../domain/importLimits';
-import { idSchema, MAX_NAME_LENGTH, subjectIdSchema } from './schemas';
+import { idSchema, MAX_NAME_LENGTH, storableStringSchema, subjectIdSchema } from './schemas';
 
 export const MAX_ASSIGNMENT_COUNT = 5000;
 
@@ -34,12 +34,12 @@ export const importQuerySchema = z.object({
 });
 
 const columnMappingSchema = z.object({
-  fields: z.array(z.string().max(MAX_NAME_LENGTH).nullable()).max(MAX_COLUMN_COUNT),
+  fields: z.array(storableStringSchema.max(MAX_NAME_LENGTH).nullable()).max(MAX_COLUMN_COUNT),
   omittedSubjectIds: z.array(subjectIdSchema).max(MAX_COLUMN_COUNT),
 });
 
 export const tableOptionsSchema = z.object({
-  sheetName: z.string().max(MAX_NAME_LENGTH).optional(),
+  sheetName: storableStringSchema.max(MAX_NAME_LENGTH).optional(),
   mapping: columnMappingSchema
     .optional()
     .describe("Replaces the preview's `table.mapping`, and is remembered"),

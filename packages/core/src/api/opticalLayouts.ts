@@ -14,7 +14,7 @@ import {
 
 const offsetSchema = z.int().min(0).lt(MAX_LINE_LENGTH);
 
-export const layoutFieldsSchema = z
+const layoutFieldsSchema = z
   .object({
     studentNumber: z
       .object({ offset: offsetSchema, length: z.int().min(1).max(MAX_NUMBER_FIELD_LENGTH) })

@@ -1,6 +1,6 @@
 import { createId } from './profiles';
 
-export const MATH_RESULT = {
+const MATH_RESULT = {
   subjectId: 'lgs_math',
   correct: 15,
   wrong: 3,

@@ -1,41 +1,6 @@
-export const LIGHT_COLORS = {
-  backgroundTop: '#FFF176',
-  backgroundMiddle: '#FFF9C4',
-  background: '#FBFAF5',
-  surface: '#FFFFFF',
-  surfaceMuted: '#F4F2EA',
-  surfaceInverse: '#1A1A2E',
-  divider: '#ECEAE1',
-  outline: '#8E8F9A',
-  onSurface: '#1A1A2E',
-  onSurfaceMuted: '#62636F',
-  onInverse: '#FFFFFF',
-  onInverseMuted: '#C4C4D0',
-  primary: '#1A1A2E',
-  onPrimary: '#FFFFFF',
-  onPrimaryAccent: '#FFD700',
-  highlight: '#FFD700',
-  highlightFill: '#FFF9C4',
-  onHighlight: '#1A1A2E',
-  success: '#17734A',
-  successFill: '#DDF4E4',
-  successBar: '#30A46C',
-  warning: '#855600',
-  warningFill: '#FFEFC2',
-  warningBar: '#E8A317',
-  error: '#B3261E',
-  errorFill: '#FDE2DF',
-  errorBar: '#E5484D',
-  neutral: '#62636F',
-  neutralFill: '#F4F2EA',
-  neutralBar: '#C9C7BC',
-  pink: '#C2298A',
-  blue: '#3E63DD',
-  teal: '#0B7F72',
-  amber: '#A8580A',
-  violet: '#8E4EC6',
-  cyan: '#0A7699',
-};
+import { LIGHT_COLORS } from '@netrota/core/domain/lightColors';
+
+export { LIGHT_COLORS };
 
 export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;

@@ -1,23 +1,7 @@
+import { LIGHT_COLORS } from '@netrota/core/domain/lightColors';
+
 /** The app's light theme, with a darker divider that a laser printer still shows. */
-export const COLORS = {
-  backgroundTop: '#FFF176',
-  surface: '#FFFFFF',
-  surfaceMuted: '#F4F2EA',
-  surfaceInverse: '#1A1A2E',
-  divider: '#D9D6CA',
-  onSurface: '#1A1A2E',
-  onSurfaceMuted: '#62636F',
-  onInverse: '#FFFFFF',
-  highlight: '#FFD700',
-  highlightFill: '#FFF9C4',
-  success: '#17734A',
-  successFill: '#DDF4E4',
-  successBar: '#30A46C',
-  warning: '#855600',
-  warningFill: '#FFEFC2',
-  error: '#B3261E',
-  errorFill: '#FDE2DF',
-};
+export const COLORS = { ...LIGHT_COLORS, divider: '#D9D6CA' };
 export type ColorName = keyof typeof COLORS;
 
 export const FONT_WEIGHTS = ['Medium', 'SemiBold', 'Bold', 'ExtraBold'] as const;

@@ -12,8 +12,9 @@ import { collateTurkish } from '../../db/expressions';
 import { fetchPage } from '../../db/pagination';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { classes } from '../../db/schema/people';
+import { listRosterStudents, type RosterStudent } from '../users/listRosterStudents';
 import { getTotalSeries, listSubjectSeries } from './classAggregates';
-import { createResultSelection, listRosterStudents, type RosterStudent } from './resultSelection';
+import { createResultSelection } from './resultSelection';
 
 function createSubjectAverage({ subjectId, averageNet, points }: SubjectProgress): SubjectAverage {
   const questionCount = Math.max(...points.map((point) => point.questionCount));

@@ -8,14 +8,9 @@ import type { UserTransaction } from '../../db/runUserTransaction';
 import { examAverages } from '../../db/schema/exams';
 import { examResults } from '../../db/schema/results';
 import { getVisibleClass } from '../people/classQueries';
+import { listRosterStudents } from '../users/listRosterStudents';
 import { getTotalSeries, listSubjectSeries, listTopicTotals } from './classAggregates';
-import {
-  createResultSelection,
-  listExamIds,
-  listRosterStudents,
-  selectExamIndex,
-  type ResultSelection,
-} from './resultSelection';
+import { createResultSelection, listExamIds, selectExamIndex, type ResultSelection } from './resultSelection';
 
 async function listStudentPerformances(
   db: Database,

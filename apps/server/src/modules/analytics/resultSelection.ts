@@ -1,17 +1,11 @@
-import { and, desc, eq, exists, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, exists, lte, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { ProgressReport, ReportScope } from '@netrota/core/api/results';
-import { collateTurkish, equalsAny } from '../../db/expressions';
-import type { Database } from '../../db/pools';
+import { equalsAny } from '../../db/expressions';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { exams } from '../../db/schema/exams';
-import { users } from '../../db/schema/people';
 import { examResults } from '../../db/schema/results';
-
-export interface RosterStudent {
-  studentId: string;
-  fullName: string;
-}
+import type { RosterStudent } from '../users/listRosterStudents';
 
 /** The results that a class report covers: those of `students` in `exams` (oldest first). */
 export interface ResultSelection {
@@ -19,14 +13,6 @@ export interface ResultSelection {
   exams: ProgressReport['exams'];
   /** The ids of `exams` and of the earlier exams of their type, newest first. */
   historyExamIds: string[];
-}
-
-export function listRosterStudents(db: Database, classId: string): Promise<RosterStudent[]> {
-  return db
-    .select({ studentId: users.id, fullName: users.fullName })
-    .from(users)
-    .where(and(eq(users.classId, classId), isNull(users.deactivatedAt)))
-    .orderBy(collateTurkish(users.fullName), users.id);
 }
 
 /** Selects the published exams in `scope` that at least one of `students` took. */

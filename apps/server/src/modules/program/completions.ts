@@ -1,11 +1,10 @@
-import { and, count, eq, isNull, sql } from 'drizzle-orm';
+import { count, eq, sql } from 'drizzle-orm';
 import type { ClassProgram, WeekCompletion } from '@netrota/core/api/program';
 import { getTurkeyDate } from '@netrota/core/domain/dates';
-import { collateTurkish } from '../../db/expressions';
 import type { UserTransaction } from '../../db/runUserTransaction';
-import { users } from '../../db/schema/people';
 import { programTasks, taskProgress } from '../../db/schema/program';
 import { getVisibleClass } from '../people/classQueries';
+import { listRosterStudents } from '../users/listRosterStudents';
 import { isTaskInWeek } from './queries';
 
 const EMPTY_COMPLETION = { taskCount: 0, doneCount: 0, missedCount: 0 };
@@ -46,10 +45,5 @@ export async function listClassPrograms(
 ): Promise<ClassProgram[]> {
   const { db } = transaction;
   await getVisibleClass(db, classId);
-  const students = await db
-    .select({ studentId: users.id, fullName: users.fullName })
-    .from(users)
-    .where(and(eq(users.classId, classId), isNull(users.deactivatedAt)))
-    .orderBy(collateTurkish(users.fullName));
-  return addWeekCompletions(transaction, students, weekStart);
+  return addWeekCompletions(transaction, await listRosterStudents(db, classId), weekStart);
 }

@@ -6,7 +6,7 @@ import {
   type StudyItemCounts,
 } from '@netrota/core/domain/priorities';
 import { definePreparedQuery } from '../../db/definePreparedQuery';
-import { selectJsonRows } from '../../db/expressions';
+import { selectJsonRows, SINGLE_ROW } from '../../db/expressions';
 import type { Database } from '../../db/pools';
 import type { Student } from '../users/getVisibleStudent';
 
@@ -41,10 +41,7 @@ const items = selectJsonRows<StudyItemCounts>(sql`
   order by "subjectId", "topicId"`);
 
 const getCountsQuery = definePreparedQuery((db) =>
-  db
-    .select({ items })
-    .from(sql`(select) as single_row`)
-    .prepare('list_priority_counts'),
+  db.select({ items }).from(SINGLE_ROW).prepare('list_priority_counts'),
 );
 
 export async function listPriorities(

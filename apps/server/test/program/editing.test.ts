@@ -31,6 +31,34 @@ test('keeps the status of a task that is moved', async () => {
   expect(body.tasks).toMatchObject([{ day: '2027-01-09', status: 'done', solved: 28 }]);
 });
 
+test('keeps the status of an unchanged task that is sent without its id', async () => {
+  const { path, tickTask } = await createProgram();
+  await tickTask({ solved: 28 });
+  const { body } = await guidanceTeacher.put(path, {
+    tasks: [createTaskInput({ kind: 'study' }), createTaskInput()],
+  });
+  expect(body.tasks).toMatchObject([{ status: 'pending' }, { status: 'done', solved: 28 }]);
+});
+
+test('adds a second copy of a done task as pending', async () => {
+  const { path, tickTask } = await createProgram();
+  await tickTask();
+  const { body } = await guidanceTeacher.put(path, { tasks: [createTaskInput(), createTaskInput()] });
+  expect(body.tasks).toMatchObject([{ status: 'done' }, { status: 'pending' }]);
+});
+
+test('matches a stored task by id before an equal task without one', async () => {
+  const { path, program, tickTask } = await createProgram();
+  await tickTask();
+  const { body } = await guidanceTeacher.put(path, { tasks: [createTaskInput(), program.tasks[0]] });
+  expect(body.tasks).toMatchObject([{ status: 'pending' }, { status: 'done' }]);
+});
+
+test("ignores a status and a solved count in the teacher's save", async () => {
+  const { program } = await createProgram([createTaskInput({ topicId: null, status: 'done', solved: 5 })]);
+  expect(program.tasks).toMatchObject([{ status: 'pending', solved: null }]);
+});
+
 test('removes a done task that the save omits', async () => {
   const { path, tickTask } = await createProgram();
   await tickTask();
@@ -63,6 +91,17 @@ test("replaces another student's week with pending copies", async () => {
   expect((await target.student.get(target.path)).body.tasks).toMatchObject([
     { targetQuestions: 55, status: 'pending' },
   ]);
+});
+
+test("keeps the status of another student's task that a copy leaves unchanged", async () => {
+  const source = await createProgram([createTaskInput(), createTaskInput({ day: '2027-01-09' })]);
+  const target = await createProgram();
+  await target.tickTask();
+  await guidanceTeacher.put(source.path, {
+    tasks: source.program.tasks,
+    copyStudentIds: [target.student.id],
+  });
+  expect(await target.getFirstTask()).toMatchObject({ status: 'done' });
 });
 
 test("does not change another student's task whose id the save names", async () => {

@@ -6,8 +6,8 @@ import type { UserTransaction } from '../../db/runUserTransaction';
 import { ApiError } from '../../http/ApiError';
 import { resolveTopics } from '../topics/queries';
 import { notifyProgramsSaved } from './notification';
-import { PLANNED_FIELDS } from './queries';
 import { incrementVersions, listStoredWeeks, replaceTasks, type StoredWeek } from './storedWeeks';
+import { hasEqualPlannedFields } from './taskIdentity';
 
 async function validateTasks(db: Database, tasks: TaskInput[], weekStart: string): Promise<void> {
   const weekDates = listWeekDates(weekStart);
@@ -23,7 +23,7 @@ async function validateTasks(db: Database, tasks: TaskInput[], weekStart: string
 function hasSameTasks({ storedTasks }: StoredWeek, tasks: TaskInput[]): boolean {
   return (
     storedTasks.length === tasks.length &&
-    tasks.every((task, index) => PLANNED_FIELDS.every((field) => task[field] === storedTasks[index]?.[field]))
+    tasks.every((task, index) => hasEqualPlannedFields(task, storedTasks[index]))
   );
 }
 

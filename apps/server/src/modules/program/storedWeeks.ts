@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { and, not, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { TaskInput } from '@netrota/core/api/program';
@@ -8,6 +7,7 @@ import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { programTasks, studyPrograms } from '../../db/schema/program';
 import { isTaskInWeek } from './queries';
+import { assignTaskIds } from './taskIdentity';
 
 export interface StoredWeek {
   studentId: string;
@@ -59,7 +59,6 @@ export async function incrementVersions(
   return new Map(programs.map((program) => [program.studentId, program.version]));
 }
 
-/** A task keeps its id, and with it the student's progress, only in the week that already stores that id. */
 export async function replaceTasks(
   { db, user }: UserTransaction,
   weeks: StoredWeek[],
@@ -67,9 +66,8 @@ export async function replaceTasks(
   tasks: TaskInput[],
 ): Promise<void> {
   const rows = weeks.flatMap(({ studentId, storedTasks }) =>
-    tasks.map((task, sortIndex) => ({
+    assignTaskIds(tasks, storedTasks).map((task, sortIndex) => ({
       ...task,
-      id: storedTasks.find(({ id }) => id === task.id)?.id ?? randomUUID(),
       institutionId: user.institutionId,
       studentId,
       weekStart,

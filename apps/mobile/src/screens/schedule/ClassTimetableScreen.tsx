@@ -1,17 +1,16 @@
 import type { Slot } from '@netrota/core/api/schedule';
-import { getWeekday } from '@netrota/core/domain/dates';
-import { WEEKDAYS } from '@netrota/core/domain/schedule';
+import { getWeekday, getWeekStart } from '@netrota/core/domain/dates';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
+import { DayRow, DayTile } from '../../components/DayTile';
 import { StackHeader } from '../../components/headers/StackHeader';
 import { SubjectTile } from '../../components/IconTile';
 import { Column } from '../../components/Layout';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenList } from '../../components/screen/ScreenList';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { EmptyState } from '../../components/states/EmptyState';
 import { QueryView } from '../../components/states/QueryView';
 import { useClassSchedule } from '../../hooks/queries/useSchedule';
@@ -41,17 +40,24 @@ function SlotRow({ slot }: { slot: Slot }): ReactNode {
 
 export function ClassTimetableScreen({ route }: ScreenProps<'ClassTimetable'>): ReactNode {
   const { t } = useTranslation('schedule');
-  const { formatWeekday } = useLessonFormatter();
   const today = useToday();
   const [weekday, setWeekday] = useState(getWeekday(today));
   const scheduleQuery = useClassSchedule(route.params.classId);
   const header = (
     <>
       <StackHeader title={t('title')} subtitle={route.params.className} />
-      <SegmentedControl
-        options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value, 'shortWeekday') }))}
-        value={weekday}
-        onChange={setWeekday}
+      <DayRow
+        role="radiogroup"
+        weekStart={getWeekStart(today)}
+        renderDay={(day) => (
+          <DayTile
+            key={day}
+            role="radio"
+            day={day}
+            isSelected={getWeekday(day) === weekday}
+            onPress={() => setWeekday(getWeekday(day))}
+          />
+        )}
       />
     </>
   );

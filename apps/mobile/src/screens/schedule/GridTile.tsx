@@ -7,6 +7,8 @@ import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 
 export const CELL_RADIUS = 10;
+// The space between two tiles belongs to their touch targets.
+export const CELL_INSET = 1;
 
 interface GridTileProps {
   accessibilityLabel: string;
@@ -26,12 +28,8 @@ export function GridTile({
   const { colors } = useTheme();
   const backgroundColor = color === 'primary' ? colors.primary : createTint(colors[color]);
   return (
-    <PressableScale
-      aria-label={accessibilityLabel}
-      onPress={onPress}
-      style={[styles.tile, { backgroundColor }]}
-    >
-      {children}
+    <PressableScale aria-label={accessibilityLabel} onPress={onPress} style={styles.target}>
+      <View style={[styles.tile, { backgroundColor }]}>{children}</View>
     </PressableScale>
   );
 }
@@ -61,7 +59,9 @@ export function GridTileText({ title, subtitle, color }: GridTileTextProps): Rea
 }
 
 const styles = StyleSheet.create({
+  target: { flexGrow: 1 },
   tile: {
+    margin: CELL_INSET,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,15 +1,20 @@
 import { addDaysToDate } from '@netrota/core/domain/dates';
 import { WEEKDAYS, type HourTimes } from '@netrota/core/domain/schedule';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useToday } from '../../hooks/useTurkeyClock';
-import { SPACING } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
 import { createStyleHook } from '../../theme/useTheme';
-import { CELL_RADIUS } from './GridTile';
+import { CELL_INSET, CELL_RADIUS } from './GridTile';
 import { useLessonFormatter } from './useLessonFormatter';
+
+const HOUR_LABEL_WIDTH = 36;
+const CARD_PADDING = 6;
+const CARD_FRAME_WIDTH = 2 * (CARD_PADDING + 1);
+const MIN_CARD_WIDTH = HOUR_LABEL_WIDTH + WEEKDAYS.length * MIN_TOUCH_SIZE + CARD_FRAME_WIDTH;
 
 interface WeekGridProps {
   hours: readonly number[];
@@ -57,38 +62,51 @@ function HourLabel({ hour, items }: { hour: number; items: readonly HourTimes[] 
   );
 }
 
-/** A table of the seven days by lesson hour. */
+/**
+ * A table of the seven days by lesson hour. Its cells keep the minimum touch size: on a narrow phone it
+ * extends into the screen margins, and then scrolls horizontally.
+ */
 export function WeekGrid({ hours, items, weekStart, renderCell }: WeekGridProps): ReactNode {
   const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
+  const cardWidth = Math.max(windowWidth - 2 * SPACING.lg, MIN_CARD_WIDTH);
   return (
-    <Card style={styles.grid}>
-      <View style={styles.row}>
-        <View style={styles.hour} />
-        {WEEKDAYS.map((weekday) => (
-          <DayLabel key={weekday} weekday={weekday} weekStart={weekStart} />
-        ))}
-      </View>
-      {hours.map((hour) => (
-        <View key={hour} style={styles.row}>
-          <HourLabel hour={hour} items={items} />
-          {WEEKDAYS.map((weekday) => (
-            <View key={weekday} style={styles.cell}>
-              {renderCell(weekday, hour)}
+    <Card style={[styles.grid, { width: Math.min(cardWidth, windowWidth) }]}>
+      <ScrollView horizontal bounces={false}>
+        <View style={{ width: cardWidth - CARD_FRAME_WIDTH }}>
+          <View style={styles.row}>
+            <View style={styles.hour} />
+            {WEEKDAYS.map((weekday) => (
+              <DayLabel key={weekday} weekday={weekday} weekStart={weekStart} />
+            ))}
+          </View>
+          {hours.map((hour) => (
+            <View key={hour} style={styles.row}>
+              <HourLabel hour={hour} items={items} />
+              {WEEKDAYS.map((weekday) => (
+                <View key={weekday} style={styles.cell}>
+                  {renderCell(weekday, hour)}
+                </View>
+              ))}
             </View>
           ))}
         </View>
-      ))}
+      </ScrollView>
     </Card>
   );
 }
 
-const CELL_GAP = 2;
-
 const useStyles = createStyleHook((colors) => ({
-  grid: { gap: CELL_GAP, paddingHorizontal: 6, paddingVertical: SPACING.sm },
-  row: { flexDirection: 'row', gap: CELL_GAP },
-  hour: { width: 36, justifyContent: 'center', paddingLeft: CELL_GAP },
-  day: { flex: 1, alignItems: 'center', paddingVertical: SPACING.xs, borderRadius: CELL_RADIUS },
+  grid: { alignSelf: 'center', paddingHorizontal: CARD_PADDING, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row' },
+  hour: { width: HOUR_LABEL_WIDTH, justifyContent: 'center', paddingLeft: 2 },
+  day: {
+    flex: 1,
+    margin: CELL_INSET,
+    alignItems: 'center',
+    paddingVertical: SPACING.xs,
+    borderRadius: CELL_RADIUS,
+  },
   today: { backgroundColor: colors.highlight },
-  cell: { flex: 1, minHeight: 60, gap: CELL_GAP },
+  cell: { flex: 1, minHeight: 62 },
 }));

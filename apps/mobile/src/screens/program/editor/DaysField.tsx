@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../../components/forms/Field';
 import { toggleItem } from '../../../utils/toggleItem';
-import { DayRow, DayTile } from '../week/DayTile';
+import { DayRow, DayTile } from '../../../components/DayTile';
 
 interface DaysFieldProps {
   weekStart: string;

@@ -8,7 +8,7 @@ import type { TaskTotals } from '@netrota/core/domain/program';
 import { useTaskTotals } from '../../../hooks/useTaskQueue';
 import { RADII } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
-import { DayTile } from './DayTile';
+import { DayTile } from '../../../components/DayTile';
 
 const MARK_SIZE = 12;
 const MARK_PROPS = { size: MARK_SIZE, strokeWidth: 4 };

@@ -14,7 +14,7 @@ import { useToday } from '../../../hooks/useTurkeyClock';
 import { useUser } from '../../../hooks/useUser';
 import { DayTasks } from '../tasks/DayTasks';
 import { DayStatusTile } from './DayStatusTile';
-import { DayRow } from './DayTile';
+import { DayRow } from '../../../components/DayTile';
 import { WeekSummaryCard } from './WeekSummaryCard';
 
 function EmptyWeek({ studentId }: { studentId: string }): ReactNode {

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { listWeekDates } from '@netrota/core/domain/dates';
-import { AppText } from '../../../components/AppText';
-import { Row } from '../../../components/Layout';
-import { PressableScale } from '../../../components/PressableScale';
-import { useFormatter } from '../../../hooks/useFormatter';
-import { RADII, SPACING } from '../../../theme/metrics';
-import { createStyleHook } from '../../../theme/useTheme';
-import { joinDetails } from '../../../utils/joinDetails';
+import { AppText } from './AppText';
+import { Row } from './Layout';
+import { PressableScale } from './PressableScale';
+import { useFormatter } from '../hooks/useFormatter';
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { RADII, SPACING } from '../theme/metrics';
+import { createStyleHook } from '../theme/useTheme';
+import { joinDetails } from '../utils/joinDetails';
 
 // The space between two tiles belongs to their touch targets.
 const TILE_INSET = 3;
@@ -64,8 +65,10 @@ interface DayRowProps {
 }
 
 export function DayRow({ weekStart, role, renderDay }: DayRowProps): ReactNode {
+  const styles = useStyles();
+  const isCompact = useIsCompactLayout();
   return (
-    <Row role={role} style={useStyles().row}>
+    <Row role={role} style={isCompact ? styles.compactRow : styles.row}>
       {listWeekDates(weekStart).map(renderDay)}
     </Row>
   );
@@ -73,6 +76,8 @@ export function DayRow({ weekStart, role, renderDay }: DayRowProps): ReactNode {
 
 const useStyles = createStyleHook((colors) => ({
   row: { marginHorizontal: -TILE_INSET },
+  // Seven touch targets need 308 of a narrow phone's 320 points, so the row extends into the screen margins.
+  compactRow: { marginHorizontal: -10 },
   target: { flex: 1, paddingHorizontal: TILE_INSET },
   tile: {
     alignItems: 'center',

@@ -109,17 +109,17 @@ describe('completing', () => {
 });
 
 describe('the database', () => {
-  const OUTSIDERS = [
+  const UNAUTHORIZED_USERS = [
     ["the student's parent", ({ institution, student }) => institution.createParent([student])],
     ["another institution's admin", async () => (await createTestInstitution(server)).admin],
   ];
 
-  test.each(OUTSIDERS)('hides the request from %s', async (_, createUser) => {
+  test.each(UNAUTHORIZED_USERS)('hides the request from %s', async (_, createUser) => {
     const user = await createUser(await createOpenRequest());
     expect(await user.runSql(sql`select id from deletion_requests`)).toEqual([]);
   });
 
-  test.each([...OUTSIDERS, ['the student', ({ student }) => student]])(
+  test.each([...UNAUTHORIZED_USERS, ['the student', ({ student }) => student]])(
     'refuses a completion by %s',
     async (_, createUser) => {
       const scenario = await createOpenRequest();

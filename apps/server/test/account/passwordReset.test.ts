@@ -2,6 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { attemptCounters } from '../../src/db/schema/auth';
 import { users } from '../../src/db/schema/people';
+import { retryQueuedJobs } from '../support/jobQueue';
 import { createTestInstitution } from '../support/peopleFactories';
 import { startTestServer } from '../support/testServer';
 
@@ -37,13 +38,6 @@ async function listQueuedJobs() {
   return (await server.db.execute(sql`select id from graphile_worker.jobs`)).rows;
 }
 
-async function retryFailedJob(previousAttemptCount: number) {
-  await server.db.execute(sql`
-    select graphile_worker.reschedule_jobs(
-      array(select id from graphile_worker.jobs), run_at := now(), attempts := ${previousAttemptCount})`);
-  await server.runDueJobs();
-}
-
 describe('requesting a reset', () => {
   test('answers a known and an unknown address alike', async () => {
     const { email } = await institution.createStudent();
@@ -60,6 +54,14 @@ describe('requesting a reset', () => {
       recipient: student.email,
       title: 'Reset your Netrota password',
     });
+  });
+
+  test.each([
+    ['tr', '1 saat geçerlidir'],
+    ['en', 'valid for 1 hour'],
+  ])("states the code's lifetime in the locale %s", async (locale, expectedText) => {
+    const mail = await requestResetMail(await institution.createStudent({ locale }));
+    expect(mail.body).toContain(expectedText);
   });
 
   test('mails a link on publicUrl with the code in its fragment', async () => {
@@ -84,14 +86,14 @@ describe('requesting a reset', () => {
   test('retries a failed mail', async () => {
     vi.spyOn(server.outbox.mailer, 'send').mockRejectedValueOnce(new Error('injected SMTP failure'));
     await requestResetMail(await institution.createStudent());
-    await retryFailedJob(1);
+    await retryQueuedJobs(server);
     expect(server.outbox.messages).toHaveLength(1);
   });
 
   test('keeps no job after the last attempt fails', async () => {
     vi.spyOn(server.outbox.mailer, 'send').mockRejectedValue(new Error('injected SMTP failure'));
     await requestResetMail(await institution.createStudent());
-    await retryFailedJob(7);
+    await retryQueuedJobs(server, 7);
     expect(await listQueuedJobs()).toEqual([]);
   });
 });

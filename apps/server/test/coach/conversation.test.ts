@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import { eq, sql } from 'drizzle-orm';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { fakeLanguageModel } from '../../../../dev/fakes/languageModel';
 import { coachReservations } from '../../src/db/schema/coach';
+import { createConversation } from '../../src/modules/coach/conversation';
 import { QUESTION, startConversation } from '../support/coachFactories';
 import { createExam, createSubjectCounts, saveResult } from '../support/examFactories';
+import { runAsUser } from '../support/runAsUser';
 import { startTestServer } from '../support/testServer';
 import { openTestSocket } from '../support/testSocket';
 
@@ -69,21 +71,35 @@ test('a second question on a socket that is waiting gets busy', async () => {
   ]);
 });
 
-test('a question whose socket closes before the reply is not counted', async () => {
-  const { socket, student, closeCode, getStatus } = await startConversation(server);
-  server.dependencies.languageModel = {
-    async generateReply({ signal }) {
-      server.app.websocketServer.clients.forEach((client) => client.terminate());
-      await once(signal, 'abort');
-      return 'Yanıt';
-    },
-  };
-  socket.send(JSON.stringify(QUESTION));
-  await closeCode;
-  const countReservations = async () =>
-    server.db.$count(coachReservations, eq(coachReservations.studentId, student.id));
-  await expect.poll(countReservations, { timeout: 30_000 }).toBe(0);
-  expect(await getStatus()).toMatchObject({ questionCount: 0 });
+describe('a question whose socket closes before the reply', () => {
+  /** Calls the handler directly, because a closed socket cannot report that the handler has finished. */
+  async function askAndDisconnect() {
+    const conversation = await startConversation(server);
+    const closeController = new AbortController();
+    server.dependencies.languageModel = {
+      async generateReply() {
+        closeController.abort();
+        return 'Yanıt';
+      },
+    };
+    const { onMessage } = createConversation(server.dependencies, {
+      runTransaction: (operation) => runAsUser(server, conversation.student, operation),
+      sendMessage: () => {},
+      closeSignal: closeController.signal,
+    });
+    await onMessage(JSON.stringify(QUESTION));
+    return conversation;
+  }
+
+  test('is not counted', async () => {
+    const { getStatus } = await askAndDisconnect();
+    expect(await getStatus()).toMatchObject({ questionCount: 0 });
+  });
+
+  test('releases its reservation', async () => {
+    const { student } = await askAndDisconnect();
+    expect(await server.db.$count(coachReservations, eq(coachReservations.studentId, student.id))).toBe(0);
+  });
 });
 
 test('without a model, the status says that the coach is not configured', async () => {

@@ -39,6 +39,13 @@ test('the recipient count includes a parent of two classmates once', async () =>
   expect(body).toEqual({ recipientCount: 2 });
 });
 
+test("an announcement to a class skips a deactivated student's parent", async () => {
+  const { admin, student, parent, schoolClass } = await createFamily(server);
+  await admin.post('/users/deactivate', { userIds: [student.id] });
+  await sendAnnouncement(admin, { classId: schoolClass.id });
+  expect(await listNotifications(parent)).toEqual([]);
+});
+
 test('a retried announcement is sent once', async () => {
   const { admin, parent } = await createFamily(server);
   const id = randomUUID();

@@ -20,12 +20,12 @@ beforeEach(async () => {
 async function notifyParent(settings = ALL_ALLOWED, phone: string | null = PHONE) {
   const family = await createFamily(server, settings, { phone });
   await sendAnnouncement(family.admin, { role: 'parent' });
-  const listUnsent = async (query = '') =>
+  const listUnsentDeliveries = async (query = '') =>
     (await family.admin.get(`/notification-deliveries${query}`)).body.items;
   const [{ id: notificationId }] = await listNotifications(family.parent);
   const runLastAttempt = () =>
     deliverNotification(server.dependencies, { notificationId }, { isLastAttempt: true });
-  return { ...family, notificationId, listUnsent, runLastAttempt };
+  return { ...family, notificationId, listUnsentDeliveries, runLastAttempt };
 }
 
 function installFailingPushSender() {
@@ -90,15 +90,15 @@ test('a notification lists only the channels on which it was sent', async () => 
 
 test("a sender that throws is shown in the admin's log", async () => {
   installFailingPushSender();
-  const { listUnsent } = await notifyParent();
+  const { listUnsentDeliveries } = await notifyParent();
   await server.runDueJobs();
-  expect(await listUnsent('?status=failed')).toMatchObject([
+  expect(await listUnsentDeliveries('?status=failed')).toMatchObject([
     { channel: 'push', failureReason: 'sender_error', recipientName: 'Nur Yılmaz', title: 'Veli toplantısı' },
   ]);
 });
 
 test('a sender that hangs is logged as a timeout after 10 seconds', async () => {
-  const { listUnsent } = await notifyParent();
+  const { listUnsentDeliveries } = await notifyParent();
   onTestFinished(() => void vi.useRealTimers());
   server.dependencies.pushSender = {
     send() {
@@ -109,7 +109,7 @@ test('a sender that hangs is logged as a timeout after 10 seconds', async () => 
     },
   };
   await server.runDueJobs();
-  expect(await listUnsent()).toMatchObject([{ channel: 'push', failureReason: 'timeout' }]);
+  expect(await listUnsentDeliveries()).toMatchObject([{ channel: 'push', failureReason: 'timeout' }]);
 });
 
 test('a failed attempt requests a retry', async () => {
@@ -135,18 +135,18 @@ test('a retry does not repeat the channel that succeeded', async () => {
 
 test('a successful retry removes the failure from the log', async () => {
   const send = installFailingPushSender();
-  const { listUnsent, runLastAttempt } = await notifyParent();
+  const { listUnsentDeliveries, runLastAttempt } = await notifyParent();
   await server.runDueJobs();
   send.mockResolvedValue(undefined);
   await runLastAttempt();
-  expect(await listUnsent()).toEqual([]);
+  expect(await listUnsentDeliveries()).toEqual([]);
 });
 
 test('a channel without a sender is recorded as not configured', async () => {
   server.dependencies.pushSender = null;
-  const { listUnsent } = await notifyParent();
+  const { listUnsentDeliveries } = await notifyParent();
   await server.runDueJobs();
-  expect(await listUnsent('?status=not_configured')).toMatchObject([{ channel: 'push' }]);
+  expect(await listUnsentDeliveries('?status=not_configured')).toMatchObject([{ channel: 'push' }]);
 });
 
 test("an admin's database role reads no other institution's deliveries", async () => {

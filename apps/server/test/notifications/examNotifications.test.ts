@@ -11,12 +11,12 @@ const server = await startTestServer();
 async function publishExam() {
   const family = await createFamily(server, { messagingAllowed: true }, { locale: 'en' });
   const examId = await createExam(family.admin, { published: false });
-  const saveMath = (correct: number, student = family.student) =>
+  const saveMathResult = (correct: number, student = family.student) =>
     saveResult(family.admin, examId, student, { subjects: [createSubjectCounts('lgs_math', correct, 3)] });
   const setPublished = (published: boolean) => family.admin.patch(`/exams/${examId}`, { published });
-  await saveMath(15);
+  await saveMathResult(15);
   await setPublished(true);
-  return { ...family, examId, saveMath, setPublished };
+  return { ...family, examId, saveMathResult, setPublished };
 }
 
 type PublishedExam = Awaited<ReturnType<typeof publishExam>>;
@@ -48,22 +48,25 @@ test('publishing again does not repeat the notification', async () => {
 });
 
 test('a correction notifies the family that it concerns', async () => {
-  const { parent, saveMath } = await publishExam();
-  await saveMath(16);
-  const [newest] = await listNotifications(parent);
-  expect(newest).toMatchObject({ title: 'Exam result updated', body: 'Elif Yılmaz · Deneme 1 · 15.00 net' });
+  const { parent, saveMathResult } = await publishExam();
+  await saveMathResult(16);
+  const [newestNotification] = await listNotifications(parent);
+  expect(newestNotification).toMatchObject({
+    title: 'Exam result updated',
+    body: 'Elif Yılmaz · Deneme 1 · 15.00 net',
+  });
 });
 
 test('saving the same counts again notifies nobody', async () => {
-  const { parent, saveMath } = await publishExam();
-  await saveMath(15);
+  const { parent, saveMathResult } = await publishExam();
+  await saveMathResult(15);
   expect(await listNotifications(parent)).toHaveLength(1);
 });
 
 test('a result added after publishing notifies only its own student', async () => {
-  const { institution, student, saveMath } = await publishExam();
+  const { institution, student, saveMathResult } = await publishExam();
   const classmate = await institution.createStudent();
-  await saveMath(10, classmate);
+  await saveMathResult(10, classmate);
   expect([await listNotifications(student), await listNotifications(classmate)]).toMatchObject([
     [{ body: 'Deneme 1 · 14,00 net' }],
     [{ body: 'Deneme 1 · 9,00 net' }],
@@ -71,9 +74,9 @@ test('a result added after publishing notifies only its own student', async () =
 });
 
 test('a result corrected while unpublished is announced with its new net only', async () => {
-  const { student, saveMath, setPublished } = await publishExam();
+  const { student, saveMathResult, setPublished } = await publishExam();
   await setPublished(false);
-  await saveMath(16);
+  await saveMathResult(16);
   await setPublished(true);
   expect(await listNotifications(student)).toMatchObject([{ body: 'Deneme 1 · 15,00 net' }]);
 });

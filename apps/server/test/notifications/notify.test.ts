@@ -1,6 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
-import { runUserTransaction, type UserTransaction } from '../../src/db/runUserTransaction';
 import { notifications } from '../../src/db/schema/notifications';
 import { users } from '../../src/db/schema/people';
 import {
@@ -8,18 +7,12 @@ import {
   notifyUsers,
   type StudentRecipient,
 } from '../../src/modules/notifications/notify';
-import type { AccessTokenClaims } from '../../src/plugins/authentication';
 import { createFamily } from '../support/notificationFactories';
-import { createTestInstitution, type TestUser } from '../support/peopleFactories';
+import { createTestInstitution } from '../support/peopleFactories';
+import { runAsUser } from '../support/runAsUser';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
-
-function runAsUser(user: TestUser, operation: (transaction: UserTransaction) => Promise<void>) {
-  const { sessionId } = server.app.jwt.verify<AccessTokenClaims>(user.accessToken);
-  const claims = { sessionId, now: server.clock.getCurrentTime() };
-  return runUserTransaction(server.dependencies.pools.requestPool, claims, operation);
-}
 
 function createHomeworkNotification(students: { id: string }[], options = {}) {
   return {
@@ -53,7 +46,7 @@ const jobContext = { db: server.db, now: server.clock.getCurrentTime() };
 
 test("a teacher's action notifies a parent in the parent's language", async () => {
   const { student, parent, teacher } = await createSiblings();
-  await runAsUser(teacher, (transaction) =>
+  await runAsUser(server, teacher, (transaction) =>
     notifyAboutStudents(transaction, createHomeworkNotification([student])),
   );
   expect(await listTitles(parent)).toEqual(['parent en Elif Yılmaz']);

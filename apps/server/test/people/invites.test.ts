@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
+import { retryQueuedJobs } from '../support/jobQueue';
 import { createTestInstitution, type TestInstitution, type TestUser } from '../support/peopleFactories';
 import { startTestServer } from '../support/testServer';
 
@@ -20,12 +21,6 @@ afterEach(() => vi.restoreAllMocks());
 
 async function mailInvite(user: { id: string }) {
   await admin.post(`/users/${user.id}/invite-mail`);
-  await server.runDueJobs();
-}
-
-async function retryFailedJobs() {
-  await server.db.execute(sql`
-    select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), run_at => now())`);
   await server.runDueJobs();
 }
 
@@ -77,16 +72,14 @@ describe('invite mail', () => {
   test('retries after a mail failure', async () => {
     vi.spyOn(server.outbox.mailer, 'send').mockRejectedValueOnce(new Error('injected SMTP failure'));
     await mailInvite(parent);
-    await retryFailedJobs();
+    await retryQueuedJobs(server);
     expect(messages).toHaveLength(1);
   });
 
   test('tells the admin about a mail whose last attempt failed', async () => {
     vi.spyOn(server.outbox.mailer, 'send').mockRejectedValue(new Error('injected SMTP failure'));
     await admin.post('/invites/mails');
-    await server.db.execute(sql`
-      select graphile_worker.reschedule_jobs(array(select id from graphile_worker.jobs), max_attempts => 1)`);
-    await server.runDueJobs();
+    await retryQueuedJobs(server, 9);
     expect((await admin.get('/invites/summary')).body.failedMailCount).toBe(1);
   });
 
@@ -107,6 +100,10 @@ describe('shared codes', () => {
   test('the message holds a code that activates the account', async () => {
     const { body } = await issueCode(parent);
     expect((await activateParent(body.message)).body.user.id).toBe(parent.id);
+  });
+
+  test("the message states the code's lifetime", async () => {
+    expect((await issueCode(parent)).body.message).toContain('Kod 14 gün geçerlidir');
   });
 
   test('a new code replaces the earlier one', async () => {

@@ -40,6 +40,23 @@ describe('creating', () => {
     },
   );
 
+  test.each(['student', 'parent', 'teacher', 'admin'])('accepts every User field on a %s', async (role) => {
+    const response = await postUser({
+      role,
+      institutionId: institution.id,
+      isGuidance: false,
+      email: `complete-${role}@example.com`,
+      phone: null,
+      childIds: [],
+      classId: null,
+      examTrack: 'LGS',
+      locale: 'tr',
+      studentNumber: null,
+      studyField: null,
+    });
+    expect(response.body).toEqual({ id: expect.any(String), inviteCode: expect.any(String) });
+  });
+
   test('creates one user for a retried request', async () => {
     const fields = { id: randomUUID(), email: 'retry@example.com', studentNumber: '7' };
     await postUser(fields);

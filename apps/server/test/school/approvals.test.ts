@@ -5,10 +5,15 @@ import { startTestServer } from '../support/testServer';
 const server = await startTestServer();
 
 describe('acceptance check 5: attendance approval', () => {
-  test('the parent sees nothing before approval', async () => {
-    const { parent, submitMark, listAbsences } = await createTestSchool(server);
+  test('the parent sees no absence before approval', async () => {
+    const { submitMark, listAbsences } = await createTestSchool(server);
     await submitMark('absent');
     expect(await listAbsences()).toEqual([]);
+  });
+
+  test('the parent gets no notification before approval', async () => {
+    const { parent, submitMark } = await createTestSchool(server);
+    await submitMark('absent');
     expect(await listItems(parent, '/notifications')).toEqual([]);
   });
 
@@ -20,24 +25,33 @@ describe('acceptance check 5: attendance approval', () => {
     ]);
   });
 
-  test('a notification reaches the parent after approval', async () => {
-    const { parent, createApprovedMark } = await createTestSchool(server);
+  test('a notification reaches Parent Home after approval', async () => {
+    const { parent, student, createApprovedMark } = await createTestSchool(server);
     await createApprovedMark('absent');
-    expect(await listItems(parent, '/notifications')).toMatchObject([
+    const { body } = await parent.get(`/students/${student.id}/home`);
+    expect(body.notifications.recent).toMatchObject([
       { kind: 'absence', title: 'Elif 3. derse katılmadı', body: '8 Ocak · 3. ders Matematik (yok)' },
     ]);
   });
 });
 
-test('acceptance check 6: with messaging switched off, an absence is only notified in the app', async () => {
-  const { parent, createApprovedMark } = await createTestSchool(server, {
-    messagingAllowed: false,
-    whatsappAllowed: true,
+describe('acceptance check 6: an absence approved with messaging switched off', () => {
+  async function approveAbsence() {
+    const school = await createTestSchool(server, { messagingAllowed: false, whatsappAllowed: true });
+    await school.createApprovedMark('absent');
+    await server.runDueJobs();
+    return school;
+  }
+
+  test('sends no push or WhatsApp message', async () => {
+    await approveAbsence();
+    expect(server.outbox.messages).toEqual([]);
   });
-  await createApprovedMark('absent');
-  await server.runDueJobs();
-  expect(server.outbox.messages).toEqual([]);
-  expect(await listItems(parent, '/notifications')).toMatchObject([{ kind: 'absence' }]);
+
+  test('creates the in-app notification', async () => {
+    const { parent } = await approveAbsence();
+    expect(await listItems(parent, '/notifications')).toMatchObject([{ kind: 'absence' }]);
+  });
 });
 
 describe('approving', () => {

@@ -37,10 +37,15 @@ describe('assigning', () => {
     ]);
   });
 
-  test('a retry makes no second homework or notification', async () => {
-    const { teacher, student, homeworkId, getLessonPath, listHomework } = await createSchoolWithHomework();
+  test('a retry creates no second homework', async () => {
+    const { teacher, homeworkId, getLessonPath, listHomework } = await createSchoolWithHomework();
     await teacher.post(`${getLessonPath()}/homework`, { ...HOMEWORK, id: homeworkId });
     expect(await listHomework()).toHaveLength(1);
+  });
+
+  test('a retry sends no second notification', async () => {
+    const { teacher, student, homeworkId, getLessonPath } = await createSchoolWithHomework();
+    await teacher.post(`${getLessonPath()}/homework`, { ...HOMEWORK, id: homeworkId });
     expect(await listItems(student, '/notifications')).toHaveLength(1);
   });
 

@@ -4,8 +4,6 @@ import { defineRoute } from './route';
 import { createPageSchema, createTextSchema, pageQuerySchema } from './schemas';
 import { MAX_SOCKET_MESSAGE_BYTES } from './sockets';
 
-export const coachErrorStatuses = {} as const;
-
 const MAX_SENT_TOPIC_COUNT = 100;
 const MAX_TOPIC_NAME_LENGTH = 200;
 

@@ -3,7 +3,6 @@ import { accountErrorStatuses } from './account';
 import { analyticsErrorStatuses } from './analytics';
 import { answerKeyErrorStatuses } from './answerKeys';
 import { authErrorStatuses } from './auth';
-import { coachErrorStatuses } from './coach';
 import { examErrorStatuses } from './exams';
 import { importErrorStatuses } from './imports';
 import { institutionErrorStatuses } from './institution';
@@ -33,7 +32,6 @@ export const ERROR_STATUSES = {
   ...analyticsErrorStatuses,
   ...answerKeyErrorStatuses,
   ...authErrorStatuses,
-  ...coachErrorStatuses,
   ...examErrorStatuses,
   ...importErrorStatuses,
   ...institutionErrorStatuses,

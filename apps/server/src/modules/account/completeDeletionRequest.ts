@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { isConstraintViolation } from '../../db/databaseErrors';
+import { mapConstraintErrors } from '../../db/databaseErrors';
 import type { Database } from '../../db/pools';
 import { deletionRequests } from '../../db/schema/deletionRequests';
 import { examResults } from '../../db/schema/results';
@@ -26,12 +26,9 @@ export async function completeDeletionRequest(db: Database, requestId: string): 
   if (!request.userId) return;
 
   const takenExams = await lockTakenExams(db, request.userId);
-  try {
-    await db.execute(sql`select app.complete_deletion_request(${requestId})`);
-  } catch (error) {
-    if (!isConstraintViolation(error, 'users_last_admin')) throw error;
-    throw new ApiError('last_admin', "the institution's last active admin cannot be deleted");
-  }
+  await db
+    .execute(sql`select app.complete_deletion_request(${requestId})`)
+    .catch(mapConstraintErrors({ users_last_admin: 'last_admin' }));
   // The stored averages and ranks still count the erased results.
   for (const exam of takenExams) await refreshExamStatistics(db, exam);
 }

@@ -4,6 +4,7 @@ import { users } from '../../db/schema/people';
 import type { Dependencies } from '../../dependencies';
 import { defineJob, type JobDefinition } from '../../jobs/defineJob';
 import { issueAccountCode } from '../auth/accountCodes';
+import { formatCodeLifetime } from '../auth/codeLifetimes';
 import { createAuthContext } from '../auth/secrets';
 import { createAppLink } from './appLinks';
 import { findActiveUser } from './queries';
@@ -15,7 +16,8 @@ async function sendResetMail(dependencies: Dependencies, userId: string): Promis
   if (!user?.email) return;
   const code = await issueAccountCode(context, userId, 'reset');
   const link = createAppLink(dependencies.publicUrl, 'reset-password', code);
-  const content = RESET_MAIL_TEMPLATES[user.locale]({ fullName: user.fullName, link, code });
+  const lifetime = formatCodeLifetime('reset', user.locale);
+  const content = RESET_MAIL_TEMPLATES[user.locale]({ fullName: user.fullName, link, code, lifetime });
   await dependencies.mailer.send({ to: user.email, ...content });
 }
 
@@ -31,7 +33,7 @@ export const resetMailJob = defineJob({
     } catch (error) {
       if (!isLastAttempt) throw error;
       // The queue keeps a job that fails its last attempt, and userId would outlive an erased user.
-      dependencies.logger.error({ err: error }, 'the reset mail was abandoned after its last attempt');
+      dependencies.logger.error({ err: error }, 'the reset mail failed its last attempt');
     }
   },
 });

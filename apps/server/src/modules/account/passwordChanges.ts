@@ -1,14 +1,13 @@
-import { verify } from '@node-rs/argon2';
 import { and, eq, notInArray } from 'drizzle-orm';
 import type { PasswordChange, PasswordReset } from '@netrota/core/api/account';
 import type { Database } from '../../db/pools';
 import type { SessionUser } from '../../db/runUserTransaction';
-import { accountCodes, credentials, sessions } from '../../db/schema/auth';
+import { accountCodes, sessions } from '../../db/schema/auth';
 import { users } from '../../db/schema/people';
 import { ApiError } from '../../http/ApiError';
 import { enqueueJobs } from '../../jobs/defineJob';
 import { consumeAccountCode } from '../auth/accountCodes';
-import { storePassword } from '../auth/passwords';
+import { isCurrentPassword, storePassword } from '../auth/passwords';
 import type { AuthContext } from '../auth/secrets';
 import { resetMailJob } from './jobs';
 import { findActiveUser } from './queries';
@@ -47,8 +46,7 @@ export async function changePassword(
   user: SessionUser,
   { currentPassword, newPassword }: PasswordChange,
 ): Promise<void> {
-  const [credential] = await context.db.select().from(credentials).where(eq(credentials.userId, user.id));
-  const isCorrect = credential && (await verify(credential.passwordHash, currentPassword));
+  const isCorrect = await isCurrentPassword(context.db, user.id, currentPassword);
   if (!isCorrect) throw new ApiError('wrong_password', 'currentPassword is wrong');
   await context.db.transaction((db) => replacePassword(db, user.id, newPassword, [user.sessionId]));
 }

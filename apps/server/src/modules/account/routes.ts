@@ -9,7 +9,7 @@ import { createAuthContext } from '../auth/secrets';
 import { createSessionResponse } from '../auth/sessionResponse';
 import { startSession } from '../auth/sessions';
 import { countAttempt, runThrottled } from '../auth/throttle';
-import { APP_LINK_PAGE_HEADERS, renderAppLinkPage } from './appLinks';
+import { APP_LINK_PAGE_HEADERS, renderAppLinkPage } from './appLinkPage';
 import { completeDeletionRequest } from './completeDeletionRequest';
 import {
   createDeletionRequest,

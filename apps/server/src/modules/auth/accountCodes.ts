@@ -1,18 +1,17 @@
 import { randomInt } from 'node:crypto';
-import { addHours } from 'date-fns/addHours';
 import { and, eq } from 'drizzle-orm';
+import type { CodePurpose } from '@netrota/core/api/invites';
 import { foldText } from '@netrota/core/domain/text';
 import { accountCodes } from '../../db/schema/auth';
 import { ApiError } from '../../http/ApiError';
+import { calculateCodeExpiry } from './codeLifetimes';
 import { hashSecret, type AuthContext } from './secrets';
 
-type AccountCodeRow = typeof accountCodes.$inferSelect;
-export type CodePurpose = AccountCodeRow['purpose'];
+export type AccountCodeRow = typeof accountCodes.$inferSelect;
 
 // Omits 0, 1, I, L and O, which are easily misread on paper. Ten characters carry 49 bits.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const CODE_GROUP_LENGTH = 5;
-const LIFETIME_HOURS: Record<CodePurpose, number> = { invite: 14 * 24, reset: 1 };
 
 function generateCodeGroup(): string {
   return Array.from({ length: CODE_GROUP_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
@@ -31,7 +30,7 @@ export function generateAccountCode(
   purpose: CodePurpose,
 ): { code: string; row: AccountCodeRow } {
   const code = `${generateCodeGroup()}-${generateCodeGroup()}`;
-  const expiresAt = addHours(now, LIFETIME_HOURS[purpose]);
+  const expiresAt = calculateCodeExpiry(purpose, now);
   return { code, row: { userId, purpose, codeHash: hashCode(tokenSecret, code), expiresAt } };
 }
 

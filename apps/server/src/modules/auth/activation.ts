@@ -1,5 +1,5 @@
 import { and, eq, isNull } from 'drizzle-orm';
-import { isConstraintViolation } from '../../db/databaseErrors';
+import { mapConstraintErrors } from '../../db/databaseErrors';
 import { users } from '../../db/schema/people';
 import { ApiError } from '../../http/ApiError';
 import { consumeAccountCode } from './accountCodes';
@@ -13,27 +13,24 @@ interface Activation {
 }
 
 /** Sets the invited user's password, and the address of a user who has none. Returns the user's id. */
-export async function activateAccount(
+export function activateAccount(
   context: AuthContext,
   { inviteCode, email, password }: Activation,
 ): Promise<string> {
-  try {
-    return await context.db.transaction(async (db) => {
-      const userId = await consumeAccountCode({ ...context, db }, inviteCode, 'invite');
-      const isInvitedUser = and(eq(users.id, userId), isNull(users.activatedAt), isNull(users.deactivatedAt));
-      const [user] = await db.select({ email: users.email }).from(users).where(isInvitedUser);
-      if (!user)
-        throw new ApiError('invalid_code', 'the invited user is already activated or is deactivated');
-      if (user.email !== null && user.email !== email) {
-        throw new ApiError('invite_email_mismatch', "email differs from the invited user's address");
-      }
-      await db.update(users).set({ email, activatedAt: context.now }).where(isInvitedUser);
-      await storePassword(db, userId, password);
-      return userId;
-    });
-  } catch (error) {
-    if (isConstraintViolation(error, 'users_email_key'))
-      throw new ApiError('email_taken', 'email belongs to another user');
-    throw error;
-  }
+  return context.db.transaction(async (db) => {
+    const userId = await consumeAccountCode({ ...context, db }, inviteCode, 'invite');
+    const isInvitedUser = and(eq(users.id, userId), isNull(users.activatedAt), isNull(users.deactivatedAt));
+    const [user] = await db.select({ email: users.email }).from(users).where(isInvitedUser);
+    if (!user) throw new ApiError('invalid_code', 'the invited user is already activated or is deactivated');
+    if (user.email !== null && user.email !== email) {
+      throw new ApiError('invite_email_mismatch', "email differs from the invited user's address");
+    }
+    await db
+      .update(users)
+      .set({ email, activatedAt: context.now })
+      .where(isInvitedUser)
+      .catch(mapConstraintErrors({ users_email_key: 'email_taken' }));
+    await storePassword(db, userId, password);
+    return userId;
+  });
 }

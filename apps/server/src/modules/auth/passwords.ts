@@ -25,3 +25,8 @@ export async function verifyCredentials(db: Database, email: string, password: s
   if (!account) await hash(password);
   throw new ApiError('invalid_credentials', 'email or password is wrong');
 }
+
+export async function isCurrentPassword(db: Database, userId: string, password: string): Promise<boolean> {
+  const [credential] = await db.select().from(credentials).where(eq(credentials.userId, userId));
+  return credential !== undefined && verify(credential.passwordHash, password);
+}

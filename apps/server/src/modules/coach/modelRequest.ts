@@ -34,7 +34,7 @@ export interface ModelRequest {
 }
 
 /** Drops unknown names, so that a client cannot pass other text to the model as a topic. */
-async function selectKnownTopics(
+async function filterKnownTopics(
   { db, user }: UserTransaction,
   weakTopics: WeakTopic[],
 ): Promise<WeakTopic[]> {
@@ -45,7 +45,7 @@ async function selectKnownTopics(
   return sortBy(knownTopics, ['rate']).slice(0, WEAK_TOPIC_COUNT);
 }
 
-async function listFamilyNames({ db }: UserTransaction): Promise<string[]> {
+async function listStudentAndParentNames({ db }: UserTransaction): Promise<string[]> {
   const { rows } = await db.execute<{ name: string }>(sql`select app.list_family_names() as name`);
   return rows.map((row) => row.name);
 }
@@ -55,7 +55,7 @@ export async function createModelRequest(
   transaction: UserTransaction,
   { text, track, weakTopics }: CoachQuestion,
 ): Promise<ModelRequest> {
-  const topics = await selectKnownTopics(transaction, weakTopics);
+  const topics = await filterKnownTopics(transaction, weakTopics);
   const topicLines = topics.map(({ name, rate }) => `- ${name}: ${Math.round(rate * 100)}%`);
   return {
     instruction: `${INSTRUCTION}\n${LANGUAGE_INSTRUCTIONS[transaction.user.locale]}`,
@@ -64,7 +64,7 @@ export async function createModelRequest(
       'Weakest topics, with success rates:',
       topicLines.join('\n') || 'unknown',
       'Question:',
-      redactPersonalData(text, await listFamilyNames(transaction)),
+      redactPersonalData(text, await listStudentAndParentNames(transaction)),
     ].join('\n'),
   };
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
+import { and, eq, gte, lt } from 'drizzle-orm';
 import { DAILY_QUESTION_LIMIT, REPLY_TIMEOUT_MS } from '@netrota/core/domain/coach';
 import { createTurkeyInstant, getTurkeyDate } from '@netrota/core/domain/dates';
+import { acquireAdvisoryLock } from '../../db/acquireAdvisoryLock';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { coachMessages, coachReservations } from '../../db/schema/coach';
 
@@ -13,7 +14,7 @@ export type Reservation = typeof coachReservations.$inferSelect;
 
 /** Serializes the changes to a student's quota across sockets and server processes. */
 async function lockQuota({ db, user }: UserTransaction): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended('coach:' || ${user.id}, 0))`);
+  await acquireAdvisoryLock(db, `coach:${user.id}`);
 }
 
 /** The questions that were asked since midnight in Turkey and got a reply. */

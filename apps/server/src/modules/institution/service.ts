@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import type { Institution, InstitutionChanges, Term, TermFields } from '@netrota/core/api/institution';
+import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from '../../db/databaseErrors';
 import type { Database } from '../../db/pools';
 import { institutions, terms } from '../../db/schema/institutions';
 import { ApiError } from '../../http/ApiError';
-import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from '../people/constraintErrors';
 import { getInstitution, listTerms } from './queries';
 
 // A concurrent write can pass assertNoOverlap and then violate the constraint.

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { and, desc, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNull, ne } from 'drizzle-orm';
 import type { Announcement, AnnouncementAudience, NewAnnouncement } from '@netrota/core/api/announcements';
 import type { Page, PageQuery } from '@netrota/core/api/schemas';
 import { fetchPage } from '../../db/pagination';
@@ -9,17 +9,8 @@ import { notifications } from '../../db/schema/notifications';
 import { users } from '../../db/schema/people';
 import { selectIsoInstant } from '../../db/selectIsoInstant';
 import { ApiError } from '../../http/ApiError';
-import { getVisibleClass } from '../people/classQueries';
+import { belongsToClass, getVisibleClass } from '../people/classQueries';
 import { notifyUsers } from './notify';
-
-/** The user is a student or teacher of the class, or a parent of one of its active students. */
-function belongsToClass(classId: string): SQL {
-  return sql`${users.id} in (
-    with students as (select id from users where class_id = ${classId} and deactivated_at is null)
-    select id from students
-    union all select parent_id from parent_children join students on students.id = student_id
-    union all select teacher_id from class_teachers where class_id = ${classId})`;
-}
 
 /** The active users in `audience`, without the sender. */
 export async function listAudienceIds(

@@ -1,64 +1,16 @@
-import { and, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { TimeoutError, withTimeout } from 'es-toolkit';
-import type {
-  DeliveryChannel,
-  DeliveryFailureReason,
-  DeliveryStatus,
-} from '@netrota/core/domain/notifications';
-import type { Database } from '../../db/pools';
-import { exams } from '../../db/schema/exams';
-import { institutions } from '../../db/schema/institutions';
-import { notificationDeliveries, notifications } from '../../db/schema/notifications';
-import { parentChildren, users } from '../../db/schema/people';
+import type { DeliveryChannel } from '@netrota/core/domain/notifications';
 import type { Dependencies, PushSender, WhatsAppSender } from '../../dependencies';
 import type { JobAttempt } from '../../jobs/defineJob';
-import { channelSettingColumns, getWhatsAppPhone, isPushAllowed, type ChannelSettings } from './channelRules';
+import { getWhatsAppPhone, isPushAllowed } from './channelRules';
+import {
+  findDeliverableNotification,
+  recordDeliveryAttempt,
+  type DeliverableNotification,
+  type DeliveryOutcome,
+} from './deliveryQueries';
 
 export const SEND_TIMEOUT_MS = 10_000;
-
-export const sentChannels = sql<DeliveryChannel[]>`array(
-  select channel::text from notification_deliveries
-  where notification_id = notifications.id and status = 'sent' order by channel)`;
-
-interface DeliverableNotification extends ChannelSettings {
-  institutionId: string;
-  recipientId: string;
-  title: string;
-  body: string;
-  sentChannels: DeliveryChannel[];
-}
-
-interface DeliveryOutcome {
-  status: DeliveryStatus;
-  failureReason: DeliveryFailureReason | null;
-}
-
-/** Finds nothing once the recipient is deactivated or unlinked, or the exam is unpublished. */
-async function findDeliverableNotification(
-  db: Database,
-  notificationId: string,
-): Promise<DeliverableNotification | undefined> {
-  const { institutionId, recipientId, studentId, examId, title, body } = notifications;
-  const [notification] = await db
-    .select({ institutionId, recipientId, title, body, sentChannels, ...channelSettingColumns })
-    .from(notifications)
-    .innerJoin(users, eq(users.id, recipientId))
-    .innerJoin(institutions, eq(institutions.id, institutionId))
-    .leftJoin(
-      parentChildren,
-      and(eq(parentChildren.parentId, recipientId), eq(parentChildren.studentId, studentId)),
-    )
-    .leftJoin(exams, eq(exams.id, examId))
-    .where(
-      and(
-        eq(notifications.id, notificationId),
-        isNull(users.deactivatedAt),
-        or(isNull(studentId), eq(studentId, recipientId), isNotNull(parentChildren.parentId)),
-        or(isNull(examId), eq(exams.published, true)),
-      ),
-    );
-  return notification;
-}
 
 /** Recognizes the error of `withTimeout`, and that of a sender's own `AbortSignal.timeout`. */
 function isTimeout(error: unknown): boolean {
@@ -99,14 +51,12 @@ export async function deliverNotification(
   for (const { channel, sender, address } of destinations) {
     if (!address || notification.sentChannels.includes(channel)) continue;
     const outcome = await sendMessage(sender, address, notification, logger);
-    const fields = { ...outcome, attemptedAt: clock.getCurrentTime() };
-    await pools.ownerDb
-      .insert(notificationDeliveries)
-      .values({ institutionId, notificationId, channel, ...fields })
-      .onConflictDoUpdate({
-        target: [notificationDeliveries.notificationId, notificationDeliveries.channel],
-        set: { ...fields, attemptCount: sql`${notificationDeliveries.attemptCount} + 1` },
-      });
+    const attemptedAt = clock.getCurrentTime();
+    await recordDeliveryAttempt(
+      pools.ownerDb,
+      { institutionId, notificationId, channel },
+      { ...outcome, attemptedAt },
+    );
     if (outcome.status === 'failed') failedChannels.push(channel);
   }
   // A job whose last attempt throws would stay in the queue's table.

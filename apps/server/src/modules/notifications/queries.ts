@@ -10,7 +10,7 @@ import { users } from '../../db/schema/people';
 import { selectIsoInstant } from '../../db/selectIsoInstant';
 import { ApiError } from '../../http/ApiError';
 import { channelSettingColumns, isPushAllowed } from './channelRules';
-import { sentChannels } from './delivery';
+import { sentChannels } from './deliveryQueries';
 
 export const notificationColumns = {
   ...pick(getTableColumns(notifications), [
@@ -41,7 +41,10 @@ export function listNotifications(
   return fetchPage(query, pageQuery);
 }
 
-export async function markRead({ db }: UserTransaction, notificationId: string): Promise<Notification> {
+export async function markNotificationRead(
+  { db }: UserTransaction,
+  notificationId: string,
+): Promise<Notification> {
   const [notification] = await db
     .update(notifications)
     .set({ read: true })
@@ -51,7 +54,7 @@ export async function markRead({ db }: UserTransaction, notificationId: string):
   return notification;
 }
 
-export async function markAllRead({ db, user }: UserTransaction): Promise<void> {
+export async function markAllNotificationsRead({ db, user }: UserTransaction): Promise<void> {
   await db
     .update(notifications)
     .set({ read: true })

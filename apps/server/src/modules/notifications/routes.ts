@@ -4,8 +4,13 @@ import { notificationRoutes } from '@netrota/core/api/notifications';
 import { registerRoute } from '../../http/registerRoute';
 import { registerSocketRoute } from '../../sockets/registerSocketRoute';
 import { deleteAnnouncement, listAnnouncements, listAudienceIds, sendAnnouncement } from './announcements';
-import { listUnsentDeliveries } from './deliveryLog';
-import { findLiveNotification, listNotifications, markAllRead, markRead } from './queries';
+import { listUnsentDeliveries } from './deliveryQueries';
+import {
+  findLiveNotification,
+  listNotifications,
+  markAllNotificationsRead,
+  markNotificationRead,
+} from './queries';
 
 function registerAnnouncementRoutes(app: FastifyInstance): void {
   registerRoute(app, announcementRoutes.listAnnouncements, (transaction, { query }) =>
@@ -33,10 +38,10 @@ export function registerNotificationRoutes(app: FastifyInstance): void {
   );
 
   registerRoute(app, notificationRoutes.markRead, (transaction, { params }) =>
-    markRead(transaction, params.notificationId),
+    markNotificationRead(transaction, params.notificationId),
   );
 
-  registerRoute(app, notificationRoutes.markAllRead, markAllRead);
+  registerRoute(app, notificationRoutes.markAllRead, markAllNotificationsRead);
 
   registerRoute(app, notificationRoutes.listUnsentDeliveries, (transaction, { query }) =>
     listUnsentDeliveries(transaction, query),

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql, type SQL } from 'drizzle-orm';
 import type { ClassDetail, ClassStudent, ClassSummary } from '@netrota/core/api/classes';
 import { collateTurkish } from '../../db/expressions';
 import type { Database } from '../../db/pools';
@@ -11,6 +11,15 @@ const classSummaryColumns = {
   studentCount: sql<number>`(select count(*)::int from users where class_id = classes.id and deactivated_at is null)`,
   teacherIds: sql<string[]>`array(select id from app.list_class_teachers(classes.id))`,
 };
+
+/** The user is a student or teacher of the class, or a parent of a student in it who is not deactivated. */
+export function belongsToClass(classId: string): SQL {
+  return sql`${users.id} in (
+    with students as (select id, deactivated_at from users where class_id = ${classId})
+    select id from students
+    union all select parent_id from parent_children join students on id = student_id where deactivated_at is null
+    union all select teacher_id from class_teachers where class_id = ${classId})`;
+}
 
 export function listClasses(db: Database, institutionId: string): Promise<ClassSummary[]> {
   return db

@@ -4,13 +4,13 @@ import { difference } from 'es-toolkit';
 import type { ClassFields, NewClass } from '@netrota/core/api/classes';
 import type { ExamTrack } from '@netrota/core/domain/curriculum';
 import { getDefaultExamTrack } from '@netrota/core/domain/users';
+import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from '../../db/databaseErrors';
 import { equalsAny } from '../../db/expressions';
 import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { classes, classTeachers, users } from '../../db/schema/people';
 import { getVisibleClass } from './classQueries';
-import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from './constraintErrors';
 import { assertAllUsersFound } from './userService';
 
 const throwClassError = mapConstraintErrors({ classes_name_key: 'class_name_taken' });

@@ -1,6 +1,7 @@
+import type { CodePurpose } from '@netrota/core/api/invites';
 import type { MailMessage } from '../../dependencies';
 import { createAppLink } from '../account/appLinks';
-import type { CodePurpose } from '../auth/accountCodes';
+import { formatCodeLifetime } from '../auth/codeLifetimes';
 import type { CodeRecipient } from './inviteQueries';
 
 const LINK_ACTIONS = { invite: 'activate', reset: 'reset-password' } as const;
@@ -12,13 +13,15 @@ const MESSAGE_TEXTS = {
       subject: 'Netrota davetiniz',
       reason: 'sizi Netrota uygulamasına davet ediyor. Uygulamayı yükleyip bu bağlantıyı telefonunuzda açın:',
       codeLabel: 'Davet kodunuz',
-      validity: 'Kod 14 gün geçerlidir ve size özeldir. Kimseyle paylaşmayın.',
+      formatValidity: (lifetime: string) =>
+        `Kod ${lifetime} geçerlidir ve size özeldir. Kimseyle paylaşmayın.`,
     },
     reset: {
       subject: 'Netrota şifre sıfırlama kodunuz',
       reason: 'Netrota hesabınız için bir kod oluşturdu. Yeni şifrenizi bu bağlantıdan belirleyin:',
       codeLabel: 'Sıfırlama kodunuz',
-      validity: 'Kod 1 saat geçerlidir ve size özeldir. Kimseyle paylaşmayın.',
+      formatValidity: (lifetime: string) =>
+        `Kod ${lifetime} geçerlidir ve size özeldir. Kimseyle paylaşmayın.`,
     },
   },
   trInformal: {
@@ -27,13 +30,13 @@ const MESSAGE_TEXTS = {
       subject: 'Netrota davetin',
       reason: 'seni Netrota uygulamasına davet ediyor. Uygulamayı yükleyip bu bağlantıyı telefonunda aç:',
       codeLabel: 'Davet kodun',
-      validity: 'Kod 14 gün geçerli ve sana özel. Kimseyle paylaşma.',
+      formatValidity: (lifetime: string) => `Kod ${lifetime} geçerli ve sana özel. Kimseyle paylaşma.`,
     },
     reset: {
       subject: 'Netrota şifre sıfırlama kodun',
       reason: 'Netrota hesabın için bir kod oluşturdu. Yeni şifreni bu bağlantıdan belirle:',
       codeLabel: 'Sıfırlama kodun',
-      validity: 'Kod 1 saat geçerli ve sana özel. Kimseyle paylaşma.',
+      formatValidity: (lifetime: string) => `Kod ${lifetime} geçerli ve sana özel. Kimseyle paylaşma.`,
     },
   },
   en: {
@@ -42,13 +45,15 @@ const MESSAGE_TEXTS = {
       subject: 'Your Netrota invite',
       reason: 'invites you to Netrota. Install the app, then open this link on your phone:',
       codeLabel: 'Your invite code',
-      validity: 'The code is valid for 14 days and is only for you. Do not share it.',
+      formatValidity: (lifetime: string) =>
+        `The code is valid for ${lifetime} and is only for you. Do not share it.`,
     },
     reset: {
       subject: 'Your Netrota reset code',
       reason: 'issued a code for your Netrota account. Choose a new password with this link:',
       codeLabel: 'Your reset code',
-      validity: 'The code is valid for 1 hour and is only for you. Do not share it.',
+      formatValidity: (lifetime: string) =>
+        `The code is valid for ${lifetime} and is only for you. Do not share it.`,
     },
   },
 };
@@ -59,11 +64,11 @@ export function createCodeMessage(
   { purpose, code, publicUrl }: { purpose: CodePurpose; code: string; publicUrl: string },
 ): Omit<MailMessage, 'to'> {
   const texts = MESSAGE_TEXTS[locale === 'tr' && role === 'student' ? 'trInformal' : locale];
-  const { subject, reason, codeLabel, validity } = texts[purpose];
+  const { subject, reason, codeLabel, formatValidity } = texts[purpose];
   const paragraphs = [
     `${texts.greeting} ${fullName},`,
     `${institutionName} ${reason}\n${createAppLink(publicUrl, LINK_ACTIONS[purpose], code)}`,
-    `${codeLabel}: ${code}\n${validity}`,
+    `${codeLabel}: ${code}\n${formatValidity(formatCodeLifetime(purpose, locale))}`,
   ];
   return { subject: `${institutionName}: ${subject}`, text: paragraphs.join('\n\n') };
 }

@@ -2,21 +2,18 @@ import { sql } from 'drizzle-orm';
 import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
-import type { accountCodes } from '../../db/schema/auth';
 import { invites } from '../../db/schema/invites';
+import type { AccountCodeRow } from '../auth/accountCodes';
 
 /**
  * Stores rows from `generateAccountCode` in an admin's transaction. The database refuses them all
  * unless each invite is for a pending user of the institution, and each reset for an active one.
  */
-export async function storeAccountCodes(
-  db: Database,
-  rows: (typeof accountCodes.$inferSelect)[],
-): Promise<void> {
+export async function storeAccountCodes(db: Database, rows: AccountCodeRow[]): Promise<void> {
   await db.execute(sql`select app.store_account_codes(${JSON.stringify(rows)})`);
 }
 
-/** Records that the admin hands these users their codes. A queued mail would replace them, so it is not sent. */
+/** Sets the invites of `userIds` to `code_issued`, which cancels a queued mail: it would replace the code. */
 export async function recordIssuedInvites(
   { db, user, now }: UserTransaction,
   userIds: string[],

@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 import { and, eq, isNotNull, lte, notInArray, or, sql } from 'drizzle-orm';
 import type { ErrorCode } from '@netrota/core/api/errors';
-import type { SharedCode } from '@netrota/core/api/invites';
+import type { CodePurpose, SharedCode } from '@netrota/core/api/invites';
 import type { UserStatus } from '@netrota/core/api/people';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
@@ -10,7 +10,7 @@ import { users } from '../../db/schema/people';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/ApiError';
 import { enqueueJobs } from '../../jobs/defineJob';
-import { generateAccountCode, type CodePurpose } from '../auth/accountCodes';
+import { generateAccountCode } from '../auth/accountCodes';
 import { createCodeMessage } from './codeMessages';
 import { storeAccountCodes } from './codeStorage';
 import { findCodeRecipient, isPendingUser, type CodeRecipient } from './inviteQueries';

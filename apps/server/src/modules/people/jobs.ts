@@ -13,7 +13,7 @@ export const sendInviteMailJob = defineJob({
   payloadSchema: userParamsSchema,
   maxAttempts: 10,
   async run(dependencies, { userId }, { isLastAttempt }) {
-    const { mailer, publicUrl } = dependencies;
+    const { logger, mailer, publicUrl } = dependencies;
     const context = createAuthContext(dependencies);
     const { db } = context;
     const isQueuedInvite = and(eq(invites.userId, userId), eq(invites.status, 'mail_queued'));
@@ -27,6 +27,7 @@ export const sendInviteMailJob = defineJob({
       await mailer.send({ ...message, to: recipient.email });
     } catch (error) {
       if (!isLastAttempt) throw error;
+      logger.error({ err: error }, 'the invite mail failed its last attempt');
       // The queue keeps a job that fails its last attempt, so the failure is recorded here instead.
       await db.update(invites).set({ status: 'mail_failed' }).where(isQueuedInvite);
       return;

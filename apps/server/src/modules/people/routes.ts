@@ -9,9 +9,10 @@ import { createClass, deleteClass, moveStudents, updateClass } from './classServ
 import { recordIssuedInvites } from './codeStorage';
 import { getInviteSummary, listRecipientsWithoutEmail } from './inviteQueries';
 import { issueCode, mailInvite, queueInviteMails } from './inviteService';
+import { linkChildren, unlinkChild } from './parentLinks';
 import { getUserDetail, listTeachers } from './userQueries';
 import { searchUsers } from './userSearch';
-import { createUser, linkChildren, setDeactivationTime, unlinkChild, updateUser } from './userService';
+import { createUser, setDeactivationTime, updateUser } from './userService';
 
 function registerUserRoutes(app: FastifyInstance): void {
   registerRoute(app, userRoutes.listUsers, ({ db, user }, { query }) =>

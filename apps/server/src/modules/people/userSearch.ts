@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, ne, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { UserFilter, UserSummary } from '@netrota/core/api/people';
 import type { Page, PageQuery } from '@netrota/core/api/schemas';
 import { foldText } from '@netrota/core/domain/text';
@@ -7,6 +7,7 @@ import { collateTurkish } from '../../db/expressions';
 import { fetchPage } from '../../db/pagination';
 import type { Database } from '../../db/pools';
 import { users } from '../../db/schema/people';
+import { belongsToClass } from './classQueries';
 import { normalizePhone } from './phone';
 import { userStatus, userSummaryColumns } from './userQueries';
 
@@ -22,14 +23,6 @@ function matchesSearch(search: string): SQL | undefined {
     sql`starts_with(${users.studentNumber}, ${normalizeStudentNumber(search)})`,
     sql`${users.phone} = ${normalizePhone(search)}`,
   );
-}
-
-function belongsToClass(classId: string): SQL {
-  const memberIds = sql`(
-    select id from users where class_id = ${classId}
-    union all select parent_id from parent_children join users on id = student_id where class_id = ${classId}
-    union all select teacher_id from class_teachers where class_id = ${classId})`;
-  return inArray(users.id, memberIds);
 }
 
 export function searchUsers(

@@ -1,15 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { NewUser, UserFields } from '@netrota/core/api/people';
 import { foldText } from '@netrota/core/domain/text';
+import { mapConstraintErrors } from '../../db/databaseErrors';
 import { equalsAny } from '../../db/expressions';
-import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
 import type { UserTransaction } from '../../db/runUserTransaction';
-import { parentChildren, users } from '../../db/schema/people';
+import { users } from '../../db/schema/people';
 import { ApiError } from '../../http/ApiError';
 import { createUserRow } from '../users/insertUsers';
-import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from './constraintErrors';
+import { linkChildren } from './parentLinks';
 import { normalizeUserFields } from './userFields';
 import { getUser } from './userQueries';
 
@@ -19,23 +19,6 @@ const throwUserError = mapConstraintErrors({
   users_email_required: 'email_required',
   users_last_admin: 'last_admin',
 });
-
-export async function linkChildren(
-  { db, user }: UserTransaction,
-  parentId: string,
-  studentIds: string[],
-): Promise<void> {
-  const rows = studentIds.map((studentId) => ({ institutionId: user.institutionId, parentId, studentId }));
-  await insertRows(db, parentChildren, rows, sql`on conflict do nothing`).catch(
-    mapConstraintErrors({ [FOREIGN_KEY_VIOLATION]: 'invalid_parent_link' }),
-  );
-}
-
-export async function unlinkChild(db: Database, parentId: string, studentId: string): Promise<void> {
-  await db
-    .delete(parentChildren)
-    .where(and(eq(parentChildren.parentId, parentId), eq(parentChildren.studentId, studentId)));
-}
 
 /** Returns the user's id. An `id` that exists already is a retry, and adds no user. */
 export async function createUser(

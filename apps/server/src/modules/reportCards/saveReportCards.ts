@@ -1,5 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { Grade } from '@netrota/core/api/reportCards';
+import { acquireAdvisoryLock } from '../../db/acquireAdvisoryLock';
 import { equalsAny } from '../../db/expressions';
 import { insertRows } from '../../db/insertRows';
 import type { Database } from '../../db/pools';
@@ -24,7 +25,7 @@ export async function saveReportCards(
   );
 
   // Without the lock, two concurrent saves of one card would leave the grades of both.
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`report_cards:${termId}`}, 0))`);
+  await acquireAdvisoryLock(db, `report_cards:${termId}`);
   await insertRows(db, reportCards, cardRows, sql`on conflict do nothing`);
   await db
     .delete(reportCardGrades)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, gt, lt, ne, or, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, ne, or } from 'drizzle-orm';
 import { slotSchema, type NewSlot, type Slot, type SlotChanges } from '@netrota/core/api/schedule';
+import { acquireAdvisoryLock } from '../../db/acquireAdvisoryLock';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { scheduleSlots } from '../../db/schema/schedule';
 import { ApiError } from '../../http/ApiError';
@@ -11,7 +12,7 @@ type SlotValues = Omit<Slot, 'className' | 'teacherName'>;
 
 /** Serializes an institution's schedule edits, so that a clash is found by the check that can name it. */
 async function lockSchedule({ db, user }: UserTransaction): Promise<void> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtext('schedule'), hashtext(${user.institutionId}))`);
+  await acquireAdvisoryLock(db, `schedule:${user.institutionId}`);
 }
 
 async function getSlot(transaction: UserTransaction, slotId: string): Promise<StoredSlot> {

@@ -9,7 +9,7 @@ import { attendanceBatches } from '../../db/schema/attendance';
 import { ApiError } from '../../http/ApiError';
 import { notifyAbsences, notifyCorrections, notifyRejection } from './attendanceNotifications';
 import { getBatch, lockBatches, saveEntries } from './batchQueries';
-import { listEntries, selectChangedEntries } from './roster';
+import { listEntries, filterChangedEntries } from './roster';
 
 /** Answers 409 unless each batch still has `expectedStatus` and the version that the user saw. */
 async function lockUnchangedBatches(
@@ -71,7 +71,7 @@ export async function correctBatch(
 ): Promise<Batch> {
   const { db } = transaction;
   await lockUnchangedBatches(db, [batch], 'approved');
-  const changedEntries = selectChangedEntries(await listEntries(db, batch.id), entries);
+  const changedEntries = filterChangedEntries(await listEntries(db, batch.id), entries);
   if (changedEntries.length > 0) {
     await saveEntries(transaction, batch.id, changedEntries);
     await db

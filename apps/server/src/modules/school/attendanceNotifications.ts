@@ -55,7 +55,7 @@ export function notifyCorrections(
   return notifyParents(transaction, isCorrected, createCorrectionText);
 }
 
-/** Notifies the lesson's teacher, and whoever submitted the batch in their place. */
+/** Notifies the lesson's teacher, and the user who submitted the batch. */
 export async function notifyRejection(transaction: UserTransaction, lessonId: string): Promise<void> {
   const [lesson] = await transaction.db
     .select({ ...lessonColumns, submitterId: attendanceBatches.teacherId })

@@ -30,7 +30,7 @@ function hasAbsentStudent(search: string): SQL {
       and strpos((select search_name from users where id = student_id), ${foldText(search)}) > 0)`;
 }
 
-/** A batch names the teacher who submitted it, who may have stood in for the lesson's own. */
+/** `teacherId` is the user who submitted the batch, who can differ from the lesson's teacher. */
 export function listBatches(
   { db, user }: UserTransaction,
   { status, classId, search, ...page }: BatchQuery,

@@ -13,6 +13,9 @@ import { getOrStoreLesson } from './lessons';
 import { createHomeworkText, type HomeworkEvent } from './notificationTexts';
 import { listClassMembers } from './roster';
 
+const completedStudentIds = sql<string[]>`array(
+  select student_id from homework_completions where homework_id = ${homework.id})`;
+
 /** Homework belongs to the students who are in its class on the due date, and to those who have done it. */
 export async function getHomework(db: Database, homeworkId: string): Promise<HomeworkDetail> {
   const [row] = await db
@@ -22,9 +25,7 @@ export async function getHomework(db: Database, homeworkId: string): Promise<Hom
       lessonDate: lessons.date,
       subjectId: lessons.subjectId,
       className: classes.name,
-      doneBy: sql<
-        string[]
-      >`array(select student_id from homework_completions where homework_id = ${homework.id})`,
+      doneBy: completedStudentIds,
     })
     .from(homework)
     .innerJoin(lessons, eq(lessons.id, homework.lessonId))

@@ -51,7 +51,7 @@ export async function listRoster(db: Database, { classId, date, batch }: Lesson)
 }
 
 /** The `entries` that differ from `roster`. It answers 400 for a student who is not on the roster. */
-export function selectChangedEntries(
+export function filterChangedEntries(
   roster: AttendanceEntry[],
   entries: AttendanceEntry[],
 ): AttendanceEntry[] {

@@ -7,7 +7,7 @@ import { ApiError } from '../../http/ApiError';
 import { approveBatch } from './approvals';
 import { isApprovalRequired, saveEntries } from './batchQueries';
 import { getOrStoreLesson } from './lessons';
-import { listRoster, selectChangedEntries } from './roster';
+import { listRoster, filterChangedEntries } from './roster';
 import { batchColumns } from './storedLessons';
 
 /** Creates or resubmits the batch. Its row stays locked, so an approval waits and then finds a new version. */
@@ -40,7 +40,7 @@ export async function submitAttendance(
   const roster = await listRoster(transaction.db, lesson);
   const defaultEntries = roster.map(({ studentId }): AttendanceEntry => ({ studentId, mark: 'present' }));
   const allEntries = unionBy(entries, defaultEntries, (entry) => entry.studentId);
-  const hasChanges = selectChangedEntries(roster, allEntries).length > 0;
+  const hasChanges = filterChangedEntries(roster, allEntries).length > 0;
   if (lesson.batch?.status === 'approved' && !hasChanges) return lesson.batch;
 
   const needsApproval = await isApprovalRequired(transaction);

@@ -3,10 +3,10 @@ import { eq } from 'drizzle-orm';
 import type { NewTopic, Topic } from '@netrota/core/api/topics';
 import { BUILT_IN_TOPICS } from '@netrota/core/domain/curriculum';
 import { foldText } from '@netrota/core/domain/text';
+import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from '../../db/databaseErrors';
 import type { Database } from '../../db/pools';
 import { topics } from '../../db/schema/curriculum';
 import { ApiError } from '../../http/ApiError';
-import { FOREIGN_KEY_VIOLATION, mapConstraintErrors } from '../people/constraintErrors';
 import { listOwnTopics } from './queries';
 
 /** Imports match topics by folded name, so two names of a subject must differ after folding. */

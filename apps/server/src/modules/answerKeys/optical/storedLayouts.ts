@@ -1,10 +1,10 @@
 import { and, eq } from 'drizzle-orm';
 import { FORM_7108, type OpticalLayout } from '@netrota/core/domain/opticalLayout';
+import { mapConstraintErrors } from '../../../db/databaseErrors';
 import { collateTurkish } from '../../../db/expressions';
 import type { UserTransaction } from '../../../db/runUserTransaction';
 import { opticalLayouts } from '../../../db/schema/answerKeys';
 import { ApiError } from '../../../http/ApiError';
-import { mapConstraintErrors } from '../../people/constraintErrors';
 
 export async function listLayouts({ db, user }: UserTransaction): Promise<OpticalLayout[]> {
   const ownLayouts = await db

@@ -71,6 +71,24 @@ test('a second question on a socket that is waiting gets busy', async () => {
   ]);
 });
 
+test('closing the socket aborts the request to the model', async () => {
+  const { socket } = await startConversation(server);
+  const modelSignal = await new Promise<AbortSignal>((resolve) => {
+    server.dependencies.languageModel = {
+      async generateReply({ signal }) {
+        resolve(signal);
+        await once(signal, 'abort');
+        return 'Yanıt';
+      },
+    };
+    socket.send(JSON.stringify(QUESTION));
+  });
+  const serverSocket = [...server.app.websocketServer.clients].at(-1);
+  serverSocket.terminate();
+  await once(serverSocket, 'close');
+  expect(modelSignal.aborted).toBe(true);
+});
+
 describe('a question whose socket closes before the reply', () => {
   /** Calls the handler directly, because a closed socket cannot report that the handler has finished. */
   async function askAndDisconnect() {

@@ -47,7 +47,6 @@ const coachStatusSchema = z.object({
   questionCount: z.number(),
   weakTopics: z.array(weakTopicSchema),
 });
-export type CoachStatus = z.output<typeof coachStatusSchema>;
 
 export const coachRoutes = {
   getStatus: defineRoute({

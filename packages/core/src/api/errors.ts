@@ -10,7 +10,6 @@ import { notificationErrorStatuses } from './notifications';
 import { peopleErrorStatuses } from './people';
 import { programErrorStatuses } from './program';
 import { quizErrorStatuses } from './quizzes';
-import { reportCardErrorStatuses } from './reportCards';
 import { reportErrorStatuses } from './reports';
 import { scheduleErrorStatuses } from './schedule';
 import { schoolErrorStatuses } from './school';
@@ -40,7 +39,6 @@ export const ERROR_STATUSES = {
   ...programErrorStatuses,
   ...quizErrorStatuses,
   ...reportErrorStatuses,
-  ...reportCardErrorStatuses,
   ...scheduleErrorStatuses,
   ...schoolErrorStatuses,
 } as const;

@@ -10,7 +10,7 @@ import {
   nameSchema,
 } from './schemas';
 
-export const MAX_SELECTED_USER_COUNT = 2000;
+const MAX_SELECTED_USER_COUNT = 2000;
 const MAX_CHILD_COUNT = 20;
 const MAX_PHONE_LENGTH = 30;
 const MAX_STUDENT_NUMBER_LENGTH = 20;
@@ -20,7 +20,6 @@ export const USER_STATUSES = ['active', 'pending', 'deactivated'] as const;
 export type UserStatus = (typeof USER_STATUSES)[number];
 
 export const INVITE_STATUSES = ['mail_queued', 'mail_sent', 'mail_failed', 'code_issued'] as const;
-export type InviteStatus = (typeof INVITE_STATUSES)[number];
 
 export const peopleErrorStatuses = {
   invalid_phone: 400,

@@ -15,8 +15,6 @@ import {
 export const MAX_GRADE_SCORE = 100;
 export const MAX_GRADE_COUNT = 30;
 
-export const reportCardErrorStatuses = {} as const;
-
 export const gradeSchema = z.object({
   subjectName: nameSchema,
   score: z.number().min(0).max(MAX_GRADE_SCORE).describe('Stored with 2 decimals'),

@@ -1,14 +1,14 @@
 import type { Duration } from 'date-fns';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { formatDuration } from 'date-fns/formatDuration';
-import { enUS } from 'date-fns/locale/en-US';
+import { enGB } from 'date-fns/locale/en-GB';
 import { tr } from 'date-fns/locale/tr';
 import { milliseconds } from 'date-fns/milliseconds';
 import type { CodePurpose } from '@netrota/core/api/invites';
 import type { Locale } from '@netrota/core/domain/curriculum';
 
 const CODE_LIFETIMES: Record<CodePurpose, Duration> = { invite: { days: 14 }, reset: { hours: 1 } };
-const DATE_LOCALES = { tr, en: enUS };
+const DATE_LOCALES = { tr, en: enGB };
 
 export function calculateCodeExpiry(purpose: CodePurpose, issuedAt: Date): Date {
   return addMilliseconds(issuedAt, milliseconds(CODE_LIFETIMES[purpose]));

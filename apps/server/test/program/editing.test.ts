@@ -59,6 +59,11 @@ test("ignores a status and a solved count in the teacher's save", async () => {
   expect(program.tasks).toMatchObject([{ status: 'pending', solved: null }]);
 });
 
+test('saves a task with an id of the client as a new task', async () => {
+  const { program } = await createProgram([createTaskInput({ id: 'task-1' })]);
+  expect(program.tasks).toHaveLength(1);
+});
+
 test('removes a done task that the save omits', async () => {
   const { path, tickTask } = await createProgram();
   await tickTask();

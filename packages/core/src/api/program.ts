@@ -26,6 +26,7 @@ import {
 } from './schemas';
 
 export const MAX_COPY_STUDENT_COUNT = 200;
+const MAX_TASK_ID_LENGTH = 100;
 
 export const programErrorStatuses = { day_outside_week: 400, program_changed: 409 } as const;
 
@@ -42,7 +43,10 @@ export const taskFieldsSchema = z.object({
 });
 
 const taskInputSchema = taskFieldsSchema.extend({
-  id: idSchema.optional().describe('The id of a stored task, which keeps its status'),
+  id: createTextSchema(MAX_TASK_ID_LENGTH)
+    .toLowerCase()
+    .optional()
+    .describe("A stored task's id keeps its status; any other id is replaced"),
   day: dateSchema,
   subjectId: subjectIdSchema,
   topicId: topicIdSchema.nullable().default(null),

@@ -60,7 +60,7 @@ function drawMarkers({ pdf, formatter }: StudentPages, points: ChartPoint[], lay
   }
 }
 
-/** The average of a single exam is a level line across the chart. */
+/** The average of a single exam is a horizontal line across the chart. */
 function createAveragePath(points: ChartPoint[], { width, scaleX, scaleY }: ChartLayout): string | null {
   const firstAverage = points[0]?.referenceValue;
   if (points.length === 1 && typeof firstAverage === 'number')

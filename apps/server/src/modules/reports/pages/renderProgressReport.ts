@@ -59,8 +59,8 @@ function drawSeries(
   const subjectName = subject && formatter.formatSubject(subject.subjectId);
   const maxNet = Math.max(...points.map((point) => point.questionCount));
   const badge = trend === null ? null : { value: formatter.formatSignedNet(trend), label: texts.perExam };
-  const keyNet = { label: joinDetails(texts.averageNet, subjectName), net: averageNet, maxNet, badge };
-  drawSummary(pages, keyNet, listFigures(pages, series, subject ? [subject] : subjects));
+  const primaryNet = { label: joinDetails(texts.averageNet, subjectName), net: averageNet, maxNet, badge };
+  drawSummary(pages, primaryNet, listFigures(pages, series, subject ? [subject] : subjects));
   const chartPoints = points.flatMap(({ examIndex, net, classAverageNet }) => {
     const exam = exams[examIndex];
     if (!exam) return [];

@@ -6,7 +6,7 @@ import type { Box } from '../pdf/theme';
 import type { StudentPages } from './StudentPages';
 
 const SUMMARY_HEIGHT = 88;
-const KEY_NET_WIDTH = 200;
+const PRIMARY_NET_WIDTH = 200;
 const BADGE_WIDTH = 44;
 const FIGURES_PER_ROW = 3;
 const FIGURE_ROW_HEIGHT = 37;
@@ -16,7 +16,7 @@ export interface Figure {
   value: string;
 }
 
-interface KeyNet {
+interface PrimaryNet {
   label: string;
   net: number;
   maxNet: number;
@@ -39,7 +39,11 @@ export function drawFigures(pdf: Pdf, box: Box, figures: Figure[]): void {
   }
 }
 
-function drawKeyNet({ pdf, formatter }: StudentPages, box: Box, { label, net, maxNet, badge }: KeyNet): void {
+function drawPrimaryNet(
+  { pdf, formatter }: StudentPages,
+  box: Box,
+  { label, net, maxNet, badge }: PrimaryNet,
+): void {
   const x = box.x + 16;
   const top = badge ? box.y : box.y + 9;
   drawCard(pdf, box, 'surfaceInverse');
@@ -57,10 +61,10 @@ function drawKeyNet({ pdf, formatter }: StudentPages, box: Box, { label, net, ma
   drawText(pdf, badge.label, { x: x + BADGE_WIDTH + 6, y: top + 70, color: 'onInverse' });
 }
 
-/** The dark card with the page's key number, beside a card of up to six figures. */
-export function drawSummary(pages: StudentPages, keyNet: KeyNet, figures: Figure[]): void {
-  const [keyNetBox, figureBox] = splitBox(pages.allocateBox(SUMMARY_HEIGHT), KEY_NET_WIDTH);
-  drawKeyNet(pages, keyNetBox, keyNet);
+/** The dark card with the page's primary net, beside a card of up to six figures. */
+export function drawSummary(pages: StudentPages, primaryNet: PrimaryNet, figures: Figure[]): void {
+  const [primaryNetBox, figureBox] = splitBox(pages.allocateBox(SUMMARY_HEIGHT), PRIMARY_NET_WIDTH);
+  drawPrimaryNet(pages, primaryNetBox, primaryNet);
   drawCard(pages.pdf, figureBox);
   drawFigures(pages.pdf, figureBox, figures);
 }

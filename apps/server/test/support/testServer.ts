@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pathToFileURL } from 'node:url';
 import type { SQL } from 'drizzle-orm';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
@@ -34,7 +35,8 @@ export async function startTestServer(
   const databaseName = `netrota_test_${randomUUID().replaceAll('-', '')}`;
   await createDatabaseIfAbsent(databaseName, templateName);
   const clock = createTestClock();
-  const dependencies = { ...createDevDependencies(databaseName), clock, ...overrides };
+  const spreadsheetProcess = { moduleUrl: pathToFileURL(inject('spreadsheetProcessFile')), execArgv: [] };
+  const dependencies = { ...createDevDependencies(databaseName), clock, spreadsheetProcess, ...overrides };
   const { pools, outbox } = dependencies;
   const app = await buildApp(dependencies);
   await app.ready();

@@ -7,6 +7,7 @@ import type { Dependencies } from './dependencies';
 import { registerModules } from './modules/registerModules';
 import { registerAuthentication } from './plugins/authentication';
 import { registerErrorHandler, sendError } from './plugins/errorHandler';
+import { registerJsonBodyParser } from './plugins/jsonBody';
 import { registerRateLimits, type RateLimits } from './plugins/rateLimits';
 import { registerRequestLogging } from './plugins/requestLogging';
 import { registerSockets } from './plugins/sockets';
@@ -53,6 +54,7 @@ export async function buildApp(
   await registerAuthentication(app);
   if (rateLimits) await registerRateLimits(app, rateLimits);
   await app.register(fastifyMultipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 5 } });
+  registerJsonBodyParser(app);
   registerModules(app);
   return app;
 }

@@ -29,6 +29,16 @@ describe('requesting', () => {
     ]);
   });
 
+  test('accepts the JSON content type without a body', async () => {
+    const { admin } = await createTestInstitution(server);
+    const response = await server.app.inject({
+      method: 'POST',
+      url: '/deletion-requests',
+      headers: { authorization: `Bearer ${admin.accessToken}`, 'content-type': 'application/json' },
+    });
+    expect(response.json()).toMatchObject({ status: 'open' });
+  });
+
   test('a repeat returns the open request', async () => {
     const { student, request } = await createOpenRequest();
     expect((await student.post('/deletion-requests')).body.id).toBe(request.id);

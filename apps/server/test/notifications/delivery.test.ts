@@ -119,6 +119,17 @@ test('a failed attempt requests a retry', async () => {
   await expect(attempt).rejects.toThrow('failed on channels: push');
 });
 
+test('the job completes when its notification is deleted during the send', async () => {
+  const { notificationId } = await notifyParent();
+  server.dependencies.pushSender = {
+    async send() {
+      await server.db.execute(sql`delete from notifications where id = ${notificationId}`);
+    },
+  };
+  await server.runDueJobs();
+  expect((await server.db.execute(sql`select id from graphile_worker.jobs`)).rows).toEqual([]);
+});
+
 test('a delivery job has at most 8 attempts', async () => {
   await notifyParent();
   const { rows } = await server.db.execute(sql`select distinct max_attempts from graphile_worker.jobs`);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_DELIVERY_ATTEMPTS } from '@netrota/core/domain/notifications';
+import { isConstraintViolation } from '../../db/databaseErrors';
 import { defineJob, type JobDefinition } from '../../jobs/defineJob';
 import { deliverNotification } from './delivery';
 
@@ -9,7 +10,14 @@ export const deliverNotificationJob = defineJob({
   maxAttempts: MAX_DELIVERY_ATTEMPTS,
   // Runs after other jobs, so that thousands of deliveries never delay a password reset mail.
   priority: 10,
-  run: deliverNotification,
+  async run(dependencies, payload, attempt) {
+    try {
+      await deliverNotification(dependencies, payload, attempt);
+    } catch (error) {
+      // A notification that was deleted during the send has nothing left to record or retry.
+      if (!isConstraintViolation(error, 'notification_deliveries_notification_fk')) throw error;
+    }
+  },
 });
 
 export const notificationJobs: JobDefinition[] = [deliverNotificationJob];

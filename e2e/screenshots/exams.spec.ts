@@ -41,3 +41,13 @@ defineTour('exams', 'first exam', async (tour) => {
   await pressButton(t('exams:detail.enterResults'));
   await captureState('entry-empty');
 });
+
+defineTour(
+  'exams',
+  "teacher's list",
+  async ({ t, openApp, findControl, pressButton, captureQueryScreen }) => {
+    await openApp('teacher');
+    await findControl('button', t('exams:recent')).waitFor();
+    await captureQueryScreen('teacher-list', () => pressButton(t('exams:recent')));
+  },
+);

@@ -589,7 +589,7 @@ CREATE TABLE "result_subjects" (
 	"wrong" integer NOT NULL,
 	"blank" integer NOT NULL,
 	"net" numeric(6, 2) NOT NULL,
-	CONSTRAINT "result_subjects_pk" PRIMARY KEY("student_id","exam_id","subject_id"),
+	CONSTRAINT "result_subjects_pk" PRIMARY KEY("student_id","exam_id","subject_id","institution_id"),
 	CONSTRAINT "result_subjects_count_sum" CHECK (least("result_subjects"."correct", "result_subjects"."wrong", "result_subjects"."blank") >= 0
         and "result_subjects"."correct" + "result_subjects"."wrong" + "result_subjects"."blank" = "result_subjects"."question_count")
 );
@@ -715,8 +715,7 @@ ALTER TABLE "result_ranks" ADD CONSTRAINT "result_ranks_result_fk" FOREIGN KEY (
 ALTER TABLE "result_scores" ADD CONSTRAINT "result_scores_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_subjects" ADD CONSTRAINT "result_subjects_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_subjects" ADD CONSTRAINT "result_subjects_section_fk" FOREIGN KEY ("exam_id","subject_id","question_count") REFERENCES "public"."exam_sections"("exam_id","subject_id","question_count") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_subject_fk" FOREIGN KEY ("student_id","exam_id","subject_id") REFERENCES "public"."result_subjects"("student_id","exam_id","subject_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_result_fk" FOREIGN KEY ("student_id","exam_id","institution_id") REFERENCES "public"."exam_results"("student_id","exam_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_subject_fk" FOREIGN KEY ("student_id","exam_id","subject_id","institution_id") REFERENCES "public"."result_subjects"("student_id","exam_id","subject_id","institution_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "result_topics" ADD CONSTRAINT "result_topics_topic_fk" FOREIGN KEY ("topic_id","subject_id") REFERENCES "public"."topics"("id","subject_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_teacher_id_users_id_fk" FOREIGN KEY ("teacher_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_slots" ADD CONSTRAINT "schedule_slots_subject_id_subjects_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."subjects"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -733,6 +732,7 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "coach_messages_student_index" ON "coach_messages" USING btree ("student_id","created_at");--> statement-breakpoint
 CREATE INDEX "coach_reservations_student_index" ON "coach_reservations" USING btree ("student_id","created_at");--> statement-breakpoint
 CREATE INDEX "deletion_requests_institution_index" ON "deletion_requests" USING btree ("institution_id");--> statement-breakpoint
+CREATE INDEX "exam_averages_class_index" ON "exam_averages" USING btree ("institution_id","class_id");--> statement-breakpoint
 CREATE INDEX "exams_date_index" ON "exams" USING btree ("institution_id","date","created_at");--> statement-breakpoint
 CREATE INDEX "homework_lesson_index" ON "homework" USING btree ("lesson_id");--> statement-breakpoint
 CREATE INDEX "homework_class_index" ON "homework" USING btree ("class_id","due_date");--> statement-breakpoint
@@ -769,6 +769,7 @@ CREATE INDEX "report_cards_term_index" ON "report_cards" USING btree ("term_id")
 CREATE INDEX "exam_results_exam_index" ON "exam_results" USING btree ("exam_id","student_id");--> statement-breakpoint
 CREATE INDEX "exam_results_class_index" ON "exam_results" USING btree ("class_id");--> statement-breakpoint
 CREATE INDEX "result_subjects_section_index" ON "result_subjects" USING btree ("exam_id","subject_id","student_id");--> statement-breakpoint
+CREATE INDEX "result_topics_topic_index" ON "result_topics" USING btree ("topic_id");--> statement-breakpoint
 CREATE VIEW "public"."approved_absences" WITH (security_invoker = true) AS (
   select entries.student_id, entries.mark, entries.lesson_id, lessons.date, lessons.hour, lessons.subject_id
   from attendance_entries as entries

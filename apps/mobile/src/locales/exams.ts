@@ -12,6 +12,7 @@ export const exams = defineTranslations({
     averageValue: 'ort. {{net}}',
     empty: {
       title: 'Henüz deneme yok',
+      teacherMessage: 'Kurum bir denemeyi yayınladığında burada göreceksiniz.',
       typeTitle: 'Bu türde deneme yok',
       message: 'Bir deneme ekleyin; sonra yayınevinin dosyasını yükleyin ya da sonuçları elle girin.',
     },
@@ -91,6 +92,7 @@ export const exams = defineTranslations({
     averageValue: 'avg. {{net}}',
     empty: {
       title: 'No exams yet',
+      teacherMessage: 'An exam appears here once the institution publishes it.',
       typeTitle: 'No exams of this type',
       message: "Add an exam, then import the publisher's file or enter the results by hand.",
     },

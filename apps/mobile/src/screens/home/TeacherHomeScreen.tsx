@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen/Screen';
 import { ScreenScroll } from '../../components/screen/ScreenScroll';
@@ -10,6 +11,7 @@ import { TodayLessons } from '../school/TodayLessons';
 import { HomeHeader } from './HomeHeader';
 
 export function TeacherHomeScreen(): ReactNode {
+  const navigation = useNavigation();
   const user = useUser();
   const homeQuery = useTeacherHome();
   const header = (
@@ -26,7 +28,7 @@ export function TeacherHomeScreen(): ReactNode {
           <ScreenScroll>
             <TodayLessons summary={home.school} />
             <FollowUpStudents summary={home.analytics} />
-            <RecentExams exams={home.recentExams} />
+            <RecentExams exams={home.recentExams} onShowAll={() => navigation.navigate('PublishedExams')} />
           </ScreenScroll>
         )}
       </QueryView>

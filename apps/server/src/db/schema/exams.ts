@@ -93,6 +93,7 @@ export const examAverages = pgTable(
   },
   (table) => [
     unique('exam_averages_key').on(table.examId, table.classId, table.subjectId).nullsNotDistinct(),
+    index('exam_averages_class_index').on(table.institutionId, table.classId),
     referenceInInstitution('exam_averages_exam_fk', [table.institutionId, table.examId], exams).onDelete(
       'cascade',
     ),

@@ -82,7 +82,10 @@ export const resultSubjects = pgTable(
     net: numeric(NET_TYPE).notNull(),
   },
   (table) => [
-    primaryKey({ name: 'result_subjects_pk', columns: [table.studentId, table.examId, table.subjectId] }),
+    primaryKey({
+      name: 'result_subjects_pk',
+      columns: [table.studentId, table.examId, table.subjectId, table.institutionId],
+    }),
     referenceResult('result_subjects_result_fk', table),
     foreignKey({
       name: 'result_subjects_section_fk',
@@ -112,10 +115,15 @@ export const resultTopics = pgTable(
     primaryKey({ name: 'result_topics_pk', columns: [table.studentId, table.examId, table.topicId] }),
     foreignKey({
       name: 'result_topics_subject_fk',
-      columns: [table.studentId, table.examId, table.subjectId],
-      foreignColumns: [resultSubjects.studentId, resultSubjects.examId, resultSubjects.subjectId],
+      columns: [table.studentId, table.examId, table.subjectId, table.institutionId],
+      foreignColumns: [
+        resultSubjects.studentId,
+        resultSubjects.examId,
+        resultSubjects.subjectId,
+        resultSubjects.institutionId,
+      ],
     }).onDelete('cascade'),
-    referenceResult('result_topics_result_fk', table),
+    index('result_topics_topic_index').on(table.topicId),
     foreignKey({
       name: 'result_topics_topic_fk',
       columns: [table.topicId, table.subjectId],

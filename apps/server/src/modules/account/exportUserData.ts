@@ -1,4 +1,4 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { camelCase, intersection, pickBy } from 'es-toolkit';
 import { selectJsonRows } from '../../db/expressions';
 import type { Database } from '../../db/pools';
@@ -9,6 +9,12 @@ import { listReadableForeignKeys, listReadableTables, type ReadableTable } from 
 
 /** The columns that tell which exam, term or lesson an id means. They describe no person. */
 const REFERENCE_COLUMN_NAMES = ['id', 'name', 'title', 'type', 'date', 'hour', 'subject_id'];
+
+/** An index condition, which a policy is not. Built-in topics belong to no institution. */
+function isInInstitution(table: ReadableTable, institutionId: string): SQL | undefined {
+  if (!table.columnNames.includes('institution_id')) return undefined;
+  return sql`(institution_id = ${institutionId} or institution_id is null)`;
+}
 
 async function selectRows(db: Database, table: ReadableTable, condition: SQL | undefined): Promise<object[]> {
   if (!condition) return [];
@@ -37,7 +43,9 @@ export async function exportUserData(transaction: UserTransaction): Promise<obje
       personalData[key] = await selectRows(db, table, isPersonal);
     } else if (table.columnNames.includes('id')) {
       const columnNames = intersection(table.columnNames, REFERENCE_COLUMN_NAMES);
-      references[key] = await selectRows(db, { ...table, columnNames }, isReferencedRow(scope, table.name));
+      const isReferenced = isReferencedRow(scope, table.name);
+      const condition = isReferenced && and(isReferenced, isInInstitution(table, user.institutionId));
+      references[key] = await selectRows(db, { ...table, columnNames }, condition);
     }
   }
 

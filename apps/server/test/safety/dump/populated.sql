@@ -2291,7 +2291,7 @@ ALTER TABLE ONLY drizzle.__drizzle_migrations ALTER COLUMN id SET DEFAULT nextva
 
 INSERT INTO drizzle.__drizzle_migrations VALUES
 	(1, '4c05ef51f741c161015214b036443eb259bd80ddd219d684baf1e3246314bada', 1799366400000),
-	(2, 'af535e7d9bd161d086ac3f16bcee93b99ddc62287adc80a71c3164145ebb4448', 1799366401000),
+	(2, '6424012a225b8726a140fa6a86c69df6db67690219f36c716e2f2c5e9a59ca9b', 1799366401000),
 	(3, '589ebd466c5c4eac387723e0fe2f6db3daabfeffef7a19758d6bd90339f045ea', 1799366402000),
 	(4, '88c58877e95b39061d173a5d25c373967a1aa7d939612874055e2c8827b47fec', 1799366403000),
 	(5, '809cd716289215339ea3a191fd53271229c05f94d8e05730d4189dbdc2964652', 1799366404000),
@@ -2319,7 +2319,7 @@ INSERT INTO drizzle.__drizzle_migrations VALUES
 --
 
 INSERT INTO graphile_worker._private_jobs OVERRIDING SYSTEM VALUE VALUES
-	(261, NULL, 11, '{"userId":"de927e00-ab51-438e-9bcf-0a53adc498e8"}', 0, '2020-01-01 00:00:00+00', 0, 8, NULL, '2027-01-08 10:04:16.652554+00', '2027-01-08 10:04:16.659007+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
+	(261, NULL, 11, '{"userId":"fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9"}', 0, '2020-01-01 00:00:00+00', 0, 8, NULL, '2027-01-08 10:23:04.603563+00', '2027-01-08 10:23:04.605841+00', NULL, NULL, NULL, 0, NULL, DEFAULT);
 
 
 --
@@ -2342,25 +2342,25 @@ INSERT INTO graphile_worker._private_tasks OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO graphile_worker.migrations VALUES
-	(1, '2027-01-08 10:04:08.929123+00', true),
-	(2, '2027-01-08 10:04:09.00127+00', false),
-	(3, '2027-01-08 10:04:09.027115+00', true),
-	(4, '2027-01-08 10:04:09.039459+00', false),
-	(5, '2027-01-08 10:04:09.052348+00', false),
-	(6, '2027-01-08 10:04:09.070504+00', false),
-	(7, '2027-01-08 10:04:09.089047+00', false),
-	(8, '2027-01-08 10:04:09.098364+00', false),
-	(9, '2027-01-08 10:04:09.123971+00', false),
-	(10, '2027-01-08 10:04:09.146762+00', false),
-	(11, '2027-01-08 10:04:09.150526+00', true),
-	(12, '2027-01-08 10:04:09.270132+00', false),
-	(13, '2027-01-08 10:04:09.286885+00', true),
-	(14, '2027-01-08 10:04:09.303052+00', true),
-	(15, '2027-01-08 10:04:09.310491+00', false),
-	(16, '2027-01-08 10:04:09.326695+00', true),
-	(17, '2027-01-08 10:04:09.345435+00', false),
-	(18, '2027-01-08 10:04:09.366106+00', false),
-	(19, '2027-01-08 10:04:09.38339+00', true);
+	(1, '2027-01-08 10:22:59.182908+00', true),
+	(2, '2027-01-08 10:22:59.227018+00', false),
+	(3, '2027-01-08 10:22:59.238348+00', true),
+	(4, '2027-01-08 10:22:59.244672+00', false),
+	(5, '2027-01-08 10:22:59.251707+00', false),
+	(6, '2027-01-08 10:22:59.257776+00', false),
+	(7, '2027-01-08 10:22:59.265255+00', false),
+	(8, '2027-01-08 10:22:59.270734+00', false),
+	(9, '2027-01-08 10:22:59.27824+00', false),
+	(10, '2027-01-08 10:22:59.280983+00', false),
+	(11, '2027-01-08 10:22:59.283043+00', true),
+	(12, '2027-01-08 10:22:59.358516+00', false),
+	(13, '2027-01-08 10:22:59.362157+00', true),
+	(14, '2027-01-08 10:22:59.366279+00', true),
+	(15, '2027-01-08 10:22:59.368673+00', false),
+	(16, '2027-01-08 10:22:59.370644+00', true),
+	(17, '2027-01-08 10:22:59.388586+00', false),
+	(18, '2027-01-08 10:22:59.397755+00', false),
+	(19, '2027-01-08 10:22:59.40385+00', true);
 
 
 --
@@ -2368,7 +2368,7 @@ INSERT INTO graphile_worker.migrations VALUES
 --
 
 INSERT INTO public.account_codes VALUES
-	('934eab2e-a3fb-416a-93f0-d562b74d30df', 'reset', 'zGlvdXueXdfMWGRKaH88SedsPUDK0tpuFB8cAoIX0kI', '2027-01-08 10:00:00+00');
+	('a8af73ce-8256-455a-ae55-5fae536b4a3a', 'reset', '4D54fdiZEHEVVEQnmrJMLO2ImC5OrcawrKLuuYx_4ZI', '2027-01-08 10:00:00+00');
 
 
 --
@@ -2376,8 +2376,8 @@ INSERT INTO public.account_codes VALUES
 --
 
 INSERT INTO public.announcements VALUES
-	('0bda274b-6a09-4e53-90df-4fe3a5fd43ce', '5eed0000-0000-4000-8000-000000000001', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', NULL, NULL, '2026-12-30 06:45:00+00'),
-	('98e40c3a-7622-4a31-83af-f023a1c8b4ca', '5eed0000-0000-4000-8000-000000000001', 'Veli toplantısı', 'Deneme sonuçlarını değerlendireceğimiz veli toplantısı 16 Ocak Cumartesi günü yapılacaktır.
+	('e99e9411-3411-4997-bab1-1812a455813f', '5eed0000-0000-4000-8000-000000000001', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', NULL, NULL, '2026-12-30 06:45:00+00'),
+	('8f3f2831-a39c-4cad-927f-b7bf2edec2af', '5eed0000-0000-4000-8000-000000000001', 'Veli toplantısı', 'Deneme sonuçlarını değerlendireceğimiz veli toplantısı 16 Ocak Cumartesi günü yapılacaktır.
 
 Saat: 18.30
 Yer: Konferans salonu', 'parent', NULL, '2027-01-06 11:10:00+00');
@@ -2388,96 +2388,96 @@ Yer: Konferans salonu', 'parent', NULL, '2027-01-06 11:10:00+00');
 --
 
 INSERT INTO public.answer_key_questions VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 1, 20, false, 'A', 'lgs_turkish_figures_of_speech', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 2, 19, false, 'C', 'lgs_turkish_idioms_and_proverbs', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 3, 18, false, 'B', 'lgs_turkish_paragraph_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 4, 17, false, 'C', 'lgs_turkish_word_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 5, 16, false, 'D', 'lgs_turkish_text_types', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 6, 15, false, 'A', 'lgs_turkish_paragraph_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 7, 14, false, 'C', 'lgs_turkish_paragraph_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 8, 13, false, 'B', 'lgs_turkish_verbal_reasoning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 9, 12, false, 'A', 'lgs_turkish_word_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 10, 11, false, 'B', 'lgs_turkish_verbal_reasoning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 11, 10, false, 'A', 'lgs_turkish_sentence_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 12, 9, false, 'C', 'lgs_turkish_figures_of_speech', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 13, 8, false, 'C', 'lgs_turkish_verbal_reasoning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 14, 7, false, 'A', 'lgs_turkish_sentence_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 15, 6, false, 'C', 'lgs_turkish_sentence_meaning', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 16, 5, false, 'A', 'lgs_turkish_idioms_and_proverbs', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 17, 4, false, 'B', 'lgs_turkish_text_types', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 18, 3, false, 'B', 'lgs_turkish_idioms_and_proverbs', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 19, 2, false, 'C', 'lgs_turkish_text_types', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 20, 1, false, 'C', 'lgs_turkish_figures_of_speech', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 1, 10, false, 'D', 'lgs_history_kemalism_and_modernization', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 2, 9, false, 'D', 'lgs_history_war_of_independence', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 3, 8, false, 'D', 'lgs_history_birth_of_a_hero', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 4, 7, false, 'B', 'lgs_history_war_of_independence', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 5, 6, false, 'A', 'lgs_history_national_awakening', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 6, 5, false, 'B', 'lgs_history_war_of_independence', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 7, 4, false, 'D', 'lgs_history_kemalism_and_modernization', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 8, 3, false, 'D', 'lgs_history_kemalism_and_modernization', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 9, 2, false, 'D', 'lgs_history_national_awakening', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 10, 1, false, 'B', 'lgs_history_birth_of_a_hero', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 1, 10, false, 'A', 'lgs_religion_example_of_muhammad', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 2, 9, false, 'C', 'lgs_religion_zakat_and_charity', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 3, 8, false, 'C', 'lgs_religion_zakat_and_charity', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 4, 7, false, 'A', 'lgs_religion_belief_in_destiny', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 5, 6, false, 'D', 'lgs_religion_religion_and_life', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 6, 5, false, 'D', 'lgs_religion_belief_in_destiny', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 7, 4, false, 'C', 'lgs_religion_religion_and_life', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 8, 3, false, 'A', 'lgs_religion_religion_and_life', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 9, 2, false, 'B', 'lgs_religion_example_of_muhammad', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 10, 1, false, 'B', 'lgs_religion_example_of_muhammad', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 1, 10, false, 'C', 'lgs_english_on_the_phone', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 2, 9, false, 'B', 'lgs_english_in_the_kitchen', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 3, 8, false, 'B', 'lgs_english_friendship', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 4, 7, false, 'B', 'lgs_english_in_the_kitchen', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 5, 6, false, 'B', 'lgs_english_on_the_phone', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 6, 5, false, 'D', 'lgs_english_in_the_kitchen', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 7, 4, false, 'B', 'lgs_english_on_the_phone', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 8, 3, false, 'D', 'lgs_english_friendship', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 9, 2, false, 'B', 'lgs_english_teen_life', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 10, 1, false, 'C', 'lgs_english_teen_life', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 1, 20, false, 'C', 'lgs_math_probability', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 2, 19, false, 'A', 'lgs_math_square_roots', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 3, 18, false, 'A', 'lgs_math_probability', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 4, 17, false, 'B', 'lgs_math_linear_equations', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 5, 16, false, 'D', 'lgs_math_square_roots', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 6, 15, false, 'D', 'lgs_math_data_analysis', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 7, 14, false, 'D', 'lgs_math_exponents', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 8, 13, false, 'C', 'lgs_math_linear_equations', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 9, 12, false, 'C', 'lgs_math_algebraic_expressions', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 10, 11, false, 'B', 'lgs_math_data_analysis', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 11, 10, false, 'A', 'lgs_math_square_roots', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 12, 9, false, 'C', 'lgs_math_probability', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 13, 8, false, 'B', 'lgs_math_data_analysis', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 14, 7, false, 'D', 'lgs_math_exponents', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 15, 6, false, 'D', 'lgs_math_exponents', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 16, 5, false, 'D', 'lgs_math_algebraic_expressions', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 17, 4, false, 'D', 'lgs_math_algebraic_expressions', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 18, 3, false, 'D', 'lgs_math_factors_and_multiples', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 19, 2, false, 'B', 'lgs_math_linear_equations', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 20, 1, false, 'D', 'lgs_math_factors_and_multiples', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 1, 20, false, 'B', 'lgs_science_pressure', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 2, 19, false, 'B', 'lgs_science_dna_and_genetic_code', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 3, 18, false, 'D', 'lgs_science_pressure', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 4, 17, false, 'D', 'lgs_science_matter_and_industry', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 5, 16, false, 'D', 'lgs_science_seasons_and_climate', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 6, 15, false, 'C', 'lgs_science_electricity', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 7, 14, false, 'B', 'lgs_science_dna_and_genetic_code', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 8, 13, false, 'D', 'lgs_science_dna_and_genetic_code', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 9, 12, false, 'D', 'lgs_science_energy_and_environment', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 10, 11, false, 'B', 'lgs_science_simple_machines', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 11, 10, false, 'B', 'lgs_science_seasons_and_climate', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 12, 9, false, 'D', 'lgs_science_electricity', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 13, 8, false, 'C', 'lgs_science_electricity', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 14, 7, false, 'D', 'lgs_science_pressure', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 15, 6, false, 'A', 'lgs_science_simple_machines', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 16, 5, false, 'B', 'lgs_science_energy_and_environment', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 17, 4, false, 'C', 'lgs_science_matter_and_industry', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 18, 3, false, 'C', 'lgs_science_matter_and_industry', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 19, 2, false, 'A', 'lgs_science_simple_machines', NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 20, 1, false, 'C', 'lgs_science_energy_and_environment', NULL);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 1, 20, false, 'A', 'lgs_turkish_figures_of_speech', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 2, 19, false, 'C', 'lgs_turkish_idioms_and_proverbs', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 3, 18, false, 'B', 'lgs_turkish_paragraph_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 4, 17, false, 'C', 'lgs_turkish_word_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 5, 16, false, 'D', 'lgs_turkish_text_types', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 6, 15, false, 'A', 'lgs_turkish_paragraph_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 7, 14, false, 'C', 'lgs_turkish_paragraph_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 8, 13, false, 'B', 'lgs_turkish_verbal_reasoning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 9, 12, false, 'A', 'lgs_turkish_word_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 10, 11, false, 'B', 'lgs_turkish_verbal_reasoning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 11, 10, false, 'A', 'lgs_turkish_sentence_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 12, 9, false, 'C', 'lgs_turkish_figures_of_speech', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 13, 8, false, 'C', 'lgs_turkish_verbal_reasoning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 14, 7, false, 'A', 'lgs_turkish_sentence_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 15, 6, false, 'C', 'lgs_turkish_sentence_meaning', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 16, 5, false, 'A', 'lgs_turkish_idioms_and_proverbs', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 17, 4, false, 'B', 'lgs_turkish_text_types', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 18, 3, false, 'B', 'lgs_turkish_idioms_and_proverbs', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 19, 2, false, 'C', 'lgs_turkish_text_types', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 20, 1, false, 'C', 'lgs_turkish_figures_of_speech', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 1, 10, false, 'D', 'lgs_history_kemalism_and_modernization', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 2, 9, false, 'D', 'lgs_history_war_of_independence', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 3, 8, false, 'D', 'lgs_history_birth_of_a_hero', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 4, 7, false, 'B', 'lgs_history_war_of_independence', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 5, 6, false, 'A', 'lgs_history_national_awakening', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 6, 5, false, 'B', 'lgs_history_war_of_independence', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 7, 4, false, 'D', 'lgs_history_kemalism_and_modernization', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 8, 3, false, 'D', 'lgs_history_kemalism_and_modernization', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 9, 2, false, 'D', 'lgs_history_national_awakening', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 10, 1, false, 'B', 'lgs_history_birth_of_a_hero', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 1, 10, false, 'A', 'lgs_religion_example_of_muhammad', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 2, 9, false, 'C', 'lgs_religion_zakat_and_charity', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 3, 8, false, 'C', 'lgs_religion_zakat_and_charity', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 4, 7, false, 'A', 'lgs_religion_belief_in_destiny', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 5, 6, false, 'D', 'lgs_religion_religion_and_life', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 6, 5, false, 'D', 'lgs_religion_belief_in_destiny', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 7, 4, false, 'C', 'lgs_religion_religion_and_life', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 8, 3, false, 'A', 'lgs_religion_religion_and_life', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 9, 2, false, 'B', 'lgs_religion_example_of_muhammad', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 10, 1, false, 'B', 'lgs_religion_example_of_muhammad', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 1, 10, false, 'C', 'lgs_english_on_the_phone', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 2, 9, false, 'B', 'lgs_english_in_the_kitchen', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 3, 8, false, 'B', 'lgs_english_friendship', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 4, 7, false, 'B', 'lgs_english_in_the_kitchen', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 5, 6, false, 'B', 'lgs_english_on_the_phone', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 6, 5, false, 'D', 'lgs_english_in_the_kitchen', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 7, 4, false, 'B', 'lgs_english_on_the_phone', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 8, 3, false, 'D', 'lgs_english_friendship', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 9, 2, false, 'B', 'lgs_english_teen_life', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 10, 1, false, 'C', 'lgs_english_teen_life', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 1, 20, false, 'C', 'lgs_math_probability', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 2, 19, false, 'A', 'lgs_math_square_roots', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 3, 18, false, 'A', 'lgs_math_probability', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 4, 17, false, 'B', 'lgs_math_linear_equations', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 5, 16, false, 'D', 'lgs_math_square_roots', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 6, 15, false, 'D', 'lgs_math_data_analysis', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 7, 14, false, 'D', 'lgs_math_exponents', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 8, 13, false, 'C', 'lgs_math_linear_equations', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 9, 12, false, 'C', 'lgs_math_algebraic_expressions', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 10, 11, false, 'B', 'lgs_math_data_analysis', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 11, 10, false, 'A', 'lgs_math_square_roots', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 12, 9, false, 'C', 'lgs_math_probability', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 13, 8, false, 'B', 'lgs_math_data_analysis', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 14, 7, false, 'D', 'lgs_math_exponents', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 15, 6, false, 'D', 'lgs_math_exponents', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 16, 5, false, 'D', 'lgs_math_algebraic_expressions', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 17, 4, false, 'D', 'lgs_math_algebraic_expressions', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 18, 3, false, 'D', 'lgs_math_factors_and_multiples', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 19, 2, false, 'B', 'lgs_math_linear_equations', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 20, 1, false, 'D', 'lgs_math_factors_and_multiples', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 1, 20, false, 'B', 'lgs_science_pressure', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 2, 19, false, 'B', 'lgs_science_dna_and_genetic_code', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 3, 18, false, 'D', 'lgs_science_pressure', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 4, 17, false, 'D', 'lgs_science_matter_and_industry', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 5, 16, false, 'D', 'lgs_science_seasons_and_climate', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 6, 15, false, 'C', 'lgs_science_electricity', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 7, 14, false, 'B', 'lgs_science_dna_and_genetic_code', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 8, 13, false, 'D', 'lgs_science_dna_and_genetic_code', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 9, 12, false, 'D', 'lgs_science_energy_and_environment', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 10, 11, false, 'B', 'lgs_science_simple_machines', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 11, 10, false, 'B', 'lgs_science_seasons_and_climate', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 12, 9, false, 'D', 'lgs_science_electricity', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 13, 8, false, 'C', 'lgs_science_electricity', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 14, 7, false, 'D', 'lgs_science_pressure', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 15, 6, false, 'A', 'lgs_science_simple_machines', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 16, 5, false, 'B', 'lgs_science_energy_and_environment', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 17, 4, false, 'C', 'lgs_science_matter_and_industry', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 18, 3, false, 'C', 'lgs_science_matter_and_industry', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 19, 2, false, 'A', 'lgs_science_simple_machines', NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 20, 1, false, 'C', 'lgs_science_energy_and_environment', NULL);
 
 
 --
@@ -2493,33 +2493,33 @@ INSERT INTO public.attempt_counters VALUES
 --
 
 INSERT INTO public.attendance_batches VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'c0c33141-6e8a-4eac-8829-bcfd2a81b538', '47515441-b155-43ea-9d1b-78ef5441da53', 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '5d7cae26-b1dc-4d46-ae2a-08dda448df28', '47515441-b155-43ea-9d1b-78ef5441da53', 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'cc0c3010-4e77-4941-bd2c-0788bf126545', '47515441-b155-43ea-9d1b-78ef5441da53', 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '24a6cdc4-0185-42ef-a150-09cc5bb6eab9', '47515441-b155-43ea-9d1b-78ef5441da53', 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '4fb137b8-70d2-44d3-842c-3e24da0aad51', '47515441-b155-43ea-9d1b-78ef5441da53', 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0903641c-a8ae-4d77-bf43-d7677ca1b867', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '62e92044-fbd4-4e66-af3d-2048aaa382b0', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'd32e39f7-61c8-418a-b422-2a1b4daeabcc', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'f0e24228-acbd-44a1-9fd7-89d245f35578', NULL, 'submitted', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'f961a9a4-1d02-42ff-a1d3-50f60b9c5208', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dfc7005b-0b12-413e-9cdf-d0d86e6b3d65', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '66ec9d11-62c2-4a6a-889d-9a2cc803af8d', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dff5ab16-3f19-4b94-b420-45da01289045', NULL, 'submitted', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '25511669-3f35-445f-808c-23dbc8d43445', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '27fe9b81-0f4f-498a-a4f1-4e475499e0eb', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'b508ffb7-a81e-48db-b5cc-841c70648252', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'd54e8b76-5539-4346-9ad2-21aa9183c0ce', NULL, 'submitted', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'faf1a25d-eb97-4715-b6b7-c6f552fe37fb', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'a1c3a61c-3663-44b2-8f6e-3d4f16303fb7', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '4177af03-fdd7-47b5-b5cb-ddf8119354ec', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '3aa42370-3693-497f-b2c5-3a3f5f4ed511', NULL, 'submitted', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '55693138-ba81-4207-a202-5caa1d5cf470', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ff460bc0-7922-4891-9b8d-73d227b243ea', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '9a0ab08f-0d76-425c-9728-3c07c2db663f', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '21b38946-5217-4384-9b83-8436ba477e11', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '9ec1b0d5-5d4c-4c73-b6e4-2e39a1bfa0a2', NULL, 'approved', 1, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'f02b9b6b-a6fa-474a-ab19-fb098e404fa9', NULL, 'approved', 1, NULL);
+	('5eed0000-0000-4000-8000-000000000001', '18a593cb-470c-4d68-b446-8ed23fcabd16', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '48ce28a3-75ff-4007-89cd-4ee33407d811', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f8615402-db27-4800-9f1b-7ef14e2a3e72', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '083fec9e-05d2-4aad-86a4-20be1fdeb937', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'ae45fd26-f87c-4cac-bd3f-3b393bfc0ad6', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '987343b8-9ad7-4bee-ba5b-f6b434071afc', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '0edeb2ef-0dd3-4491-a690-aa92b405c965', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'b02e849e-c6d4-4ab4-8da9-26898fc16d8a', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '94deed39-e1c8-4a78-8edf-823d008db9b7', NULL, 'submitted', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '8f53b219-dc57-4a0b-a699-c016ad8c761b', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '3830b000-842d-4116-b939-a83e37d41ec3', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '0ecb0172-68e3-4dee-a80b-2134f841fb27', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4047ae7a-33e4-4ed3-9eb3-211c23fcaf75', NULL, 'submitted', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '74640d51-5003-494a-bcd6-e88f8aac11db', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '5f80b1ef-ce95-4c91-833a-3b84b055c8b9', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '233feb13-d33a-45dd-9d17-0cce13703753', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '04959905-8029-4819-8c13-947d54febe8d', NULL, 'submitted', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '5754a8ad-d50a-41e5-8dc3-a4f7dafa2c2e', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '0062d187-820f-470b-a6ee-b1c2f63ede3d', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '66996631-326d-454a-9859-8138535e6092', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'db1f7125-6f05-414d-b9e5-1edc01c52aad', NULL, 'submitted', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '669c031b-1a4f-4eee-b7a2-8c60783f1832', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '5d564b7a-ebaf-4646-b773-c20bf1c82971', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '6e6d99e5-3882-431e-a62c-604b7f91b016', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'c9469813-76f4-489b-8bb6-8c48726ead29', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '2140a648-5acf-4775-8070-bf6e8a2c6fc6', NULL, 'approved', 1, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '1ffdba03-c88a-4b46-8faa-ee890a82627f', NULL, 'approved', 1, NULL);
 
 
 --
@@ -2527,33 +2527,33 @@ INSERT INTO public.attendance_batches VALUES
 --
 
 INSERT INTO public.attendance_entries VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'dff5ab16-3f19-4b94-b420-45da01289045', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '3aa42370-3693-497f-b2c5-3a3f5f4ed511', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'c0c33141-6e8a-4eac-8829-bcfd2a81b538', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '0903641c-a8ae-4d77-bf43-d7677ca1b867', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '25511669-3f35-445f-808c-23dbc8d43445', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '55693138-ba81-4207-a202-5caa1d5cf470', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'ff460bc0-7922-4891-9b8d-73d227b243ea', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '5d7cae26-b1dc-4d46-ae2a-08dda448df28', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '62e92044-fbd4-4e66-af3d-2048aaa382b0', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '27fe9b81-0f4f-498a-a4f1-4e475499e0eb', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'b508ffb7-a81e-48db-b5cc-841c70648252', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '9a0ab08f-0d76-425c-9728-3c07c2db663f', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'cc0c3010-4e77-4941-bd2c-0788bf126545', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'absent'),
-	('5eed0000-0000-4000-8000-000000000001', 'd32e39f7-61c8-418a-b422-2a1b4daeabcc', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'f0e24228-acbd-44a1-9fd7-89d245f35578', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'd54e8b76-5539-4346-9ad2-21aa9183c0ce', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'faf1a25d-eb97-4715-b6b7-c6f552fe37fb', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '21b38946-5217-4384-9b83-8436ba477e11', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '24a6cdc4-0185-42ef-a150-09cc5bb6eab9', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'f961a9a4-1d02-42ff-a1d3-50f60b9c5208', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'dfc7005b-0b12-413e-9cdf-d0d86e6b3d65', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'a1c3a61c-3663-44b2-8f6e-3d4f16303fb7', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '9ec1b0d5-5d4c-4c73-b6e4-2e39a1bfa0a2', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '4fb137b8-70d2-44d3-842c-3e24da0aad51', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '66ec9d11-62c2-4a6a-889d-9a2cc803af8d', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', '4177af03-fdd7-47b5-b5cb-ddf8119354ec', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present'),
-	('5eed0000-0000-4000-8000-000000000001', 'f02b9b6b-a6fa-474a-ab19-fb098e404fa9', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'present');
+	('5eed0000-0000-4000-8000-000000000001', '4047ae7a-33e4-4ed3-9eb3-211c23fcaf75', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', 'db1f7125-6f05-414d-b9e5-1edc01c52aad', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '18a593cb-470c-4d68-b446-8ed23fcabd16', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '987343b8-9ad7-4bee-ba5b-f6b434071afc', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '74640d51-5003-494a-bcd6-e88f8aac11db', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '669c031b-1a4f-4eee-b7a2-8c60783f1832', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '5d564b7a-ebaf-4646-b773-c20bf1c82971', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '48ce28a3-75ff-4007-89cd-4ee33407d811', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '0edeb2ef-0dd3-4491-a690-aa92b405c965', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '5f80b1ef-ce95-4c91-833a-3b84b055c8b9', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '233feb13-d33a-45dd-9d17-0cce13703753', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '6e6d99e5-3882-431e-a62c-604b7f91b016', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', 'f8615402-db27-4800-9f1b-7ef14e2a3e72', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'absent'),
+	('5eed0000-0000-4000-8000-000000000001', 'b02e849e-c6d4-4ab4-8da9-26898fc16d8a', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '94deed39-e1c8-4a78-8edf-823d008db9b7', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '04959905-8029-4819-8c13-947d54febe8d', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '5754a8ad-d50a-41e5-8dc3-a4f7dafa2c2e', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', 'c9469813-76f4-489b-8bb6-8c48726ead29', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '083fec9e-05d2-4aad-86a4-20be1fdeb937', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '8f53b219-dc57-4a0b-a699-c016ad8c761b', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '3830b000-842d-4116-b939-a83e37d41ec3', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '0062d187-820f-470b-a6ee-b1c2f63ede3d', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '2140a648-5acf-4775-8070-bf6e8a2c6fc6', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', 'ae45fd26-f87c-4cac-bd3f-3b393bfc0ad6', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '0ecb0172-68e3-4dee-a80b-2134f841fb27', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '66996631-326d-454a-9859-8138535e6092', '08a86984-7516-435d-a02b-0972697b1758', 'present'),
+	('5eed0000-0000-4000-8000-000000000001', '1ffdba03-c88a-4b46-8faa-ee890a82627f', '08a86984-7516-435d-a02b-0972697b1758', 'present');
 
 
 --
@@ -2561,8 +2561,8 @@ INSERT INTO public.attendance_entries VALUES
 --
 
 INSERT INTO public.class_enrollments VALUES
-	('255d8545-1904-444c-89a1-e2c117fb8d13', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '934eab2e-a3fb-416a-93f0-d562b74d30df', '-infinity', 'infinity'),
-	('dcb2817f-1dfb-41c6-a8fd-a92ae68b97ae', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '-infinity', 'infinity');
+	('7465b79a-78d3-41e2-9e77-2df12e77bf24', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '-infinity', 'infinity'),
+	('7d77a285-38c6-4d6b-85e2-0cc8f463046a', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '08a86984-7516-435d-a02b-0972697b1758', '-infinity', 'infinity');
 
 
 --
@@ -2570,10 +2570,10 @@ INSERT INTO public.class_enrollments VALUES
 --
 
 INSERT INTO public.class_teachers VALUES
-	('5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '47515441-b155-43ea-9d1b-78ef5441da53'),
-	('5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '47515441-b155-43ea-9d1b-78ef5441da53'),
-	('5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '60583d4a-641c-4904-831a-aadd7e5a776c'),
-	('5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '60583d4a-641c-4904-831a-aadd7e5a776c');
+	('5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', '58a8aed1-d5c1-4a03-9515-9a1b9f590514'),
+	('5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '58a8aed1-d5c1-4a03-9515-9a1b9f590514'),
+	('5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', '6c22954c-eea9-4a88-874d-c4b1bb432818'),
+	('5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '6c22954c-eea9-4a88-874d-c4b1bb432818');
 
 
 --
@@ -2581,8 +2581,8 @@ INSERT INTO public.class_teachers VALUES
 --
 
 INSERT INTO public.classes VALUES
-	('26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '5eed0000-0000-4000-8000-000000000001', '8-A', 8, 'LGS'),
-	('07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '5eed0000-0000-4000-8000-000000000001', '12-A', 12, 'YKS');
+	('361a8db7-4928-4115-878a-d1765f20a1f2', '5eed0000-0000-4000-8000-000000000001', '8-A', 8, 'LGS'),
+	('638fdc30-090e-4c0b-91ed-c8ba0c48da58', '5eed0000-0000-4000-8000-000000000001', '12-A', 12, 'YKS');
 
 
 --
@@ -2590,10 +2590,10 @@ INSERT INTO public.classes VALUES
 --
 
 INSERT INTO public.coach_messages OVERRIDING SYSTEM VALUE VALUES
-	('b3e66c5a-723e-4fe9-844b-ea37d5ec7c49', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-06 09:00:00+00', 1, 'user', 'Paragraf sorularında süre yetişmiyor, ne yapabilirim?'),
-	('965dbf54-0951-4688-86ce-8d872800624f', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-06 09:00:00+00', 2, 'assistant', 'Önce soru kökünü, sonra paragrafı oku. Her gün 15 soruyu 18 dakikada çözmeyi dene; iki dakikayı geçen soruyu işaretleyip sona bırak.'),
-	('987e97a0-f26b-4d75-8bb1-12c4c8b4b1ba', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-08 08:00:00+00', 3, 'user', '48 kök dışına nasıl çıkar?'),
-	('352fef06-5fae-411f-b28e-e17c38e3d994', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-08 08:00:00+00', 4, 'assistant', 'Sayıyı, en büyük tam kare çarpanıyla yaz:
+	('c3891fbd-e327-4890-bb03-0ee51d21b313', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-06 09:00:00+00', 1, 'user', 'Paragraf sorularında süre yetişmiyor, ne yapabilirim?'),
+	('ca358327-ae9c-4992-921f-935150333b07', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-06 09:00:00+00', 2, 'assistant', 'Önce soru kökünü, sonra paragrafı oku. Her gün 15 soruyu 18 dakikada çözmeyi dene; iki dakikayı geçen soruyu işaretleyip sona bırak.'),
+	('9eccd597-b96c-4434-831c-7f9ca500d29c', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-08 08:00:00+00', 3, 'user', '48 kök dışına nasıl çıkar?'),
+	('c19b7e10-db20-4d81-9061-c9b8785c7bf5', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-08 08:00:00+00', 4, 'assistant', 'Sayıyı, en büyük tam kare çarpanıyla yaz:
 48 = 16 × 3
 
 √16 = 4 olduğu için √48 = 4√3 olur. Şimdi √75 için sen dene.');
@@ -2604,7 +2604,7 @@ INSERT INTO public.coach_messages OVERRIDING SYSTEM VALUE VALUES
 --
 
 INSERT INTO public.coach_reservations VALUES
-	('238ba4a0-b0b8-4ffb-a3e7-6c1a999c2601', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-08 09:00:00+00');
+	('3905ef82-5970-4cff-97da-8959ff6696ca', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-08 09:00:00+00');
 
 
 --
@@ -2620,34 +2620,34 @@ INSERT INTO public.column_mappings VALUES
 --
 
 INSERT INTO public.covered_topics VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'dff5ab16-3f19-4b94-b420-45da01289045', 'Konu anlatımı ve örnek sorular'),
-	('5eed0000-0000-4000-8000-000000000001', '3aa42370-3693-497f-b2c5-3a3f5f4ed511', 'Yeni nesil soru çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', 'c0c33141-6e8a-4eac-8829-bcfd2a81b538', 'Çıkmış sorular üzerinden tekrar'),
-	('5eed0000-0000-4000-8000-000000000001', '0903641c-a8ae-4d77-bf43-d7677ca1b867', 'Deneme yanlışlarının çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', '25511669-3f35-445f-808c-23dbc8d43445', 'Kazanım testi ve değerlendirme'),
-	('5eed0000-0000-4000-8000-000000000001', '55693138-ba81-4207-a202-5caa1d5cf470', 'Konu anlatımı ve örnek sorular'),
-	('5eed0000-0000-4000-8000-000000000001', 'ff460bc0-7922-4891-9b8d-73d227b243ea', 'Yeni nesil soru çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', '5d7cae26-b1dc-4d46-ae2a-08dda448df28', 'Çıkmış sorular üzerinden tekrar'),
-	('5eed0000-0000-4000-8000-000000000001', '62e92044-fbd4-4e66-af3d-2048aaa382b0', 'Deneme yanlışlarının çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', '27fe9b81-0f4f-498a-a4f1-4e475499e0eb', 'Kazanım testi ve değerlendirme'),
-	('5eed0000-0000-4000-8000-000000000001', 'b508ffb7-a81e-48db-b5cc-841c70648252', 'Konu anlatımı ve örnek sorular'),
-	('5eed0000-0000-4000-8000-000000000001', '9a0ab08f-0d76-425c-9728-3c07c2db663f', 'Yeni nesil soru çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', 'cc0c3010-4e77-4941-bd2c-0788bf126545', 'Çıkmış sorular üzerinden tekrar'),
-	('5eed0000-0000-4000-8000-000000000001', 'd32e39f7-61c8-418a-b422-2a1b4daeabcc', 'Deneme yanlışlarının çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', 'f0e24228-acbd-44a1-9fd7-89d245f35578', 'Yeni nesil soru çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', 'd54e8b76-5539-4346-9ad2-21aa9183c0ce', 'Çıkmış sorular üzerinden tekrar'),
-	('5eed0000-0000-4000-8000-000000000001', 'faf1a25d-eb97-4715-b6b7-c6f552fe37fb', 'Deneme yanlışlarının çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', '21b38946-5217-4384-9b83-8436ba477e11', 'Kazanım testi ve değerlendirme'),
-	('5eed0000-0000-4000-8000-000000000001', '24a6cdc4-0185-42ef-a150-09cc5bb6eab9', 'Konu anlatımı ve örnek sorular'),
-	('5eed0000-0000-4000-8000-000000000001', 'f961a9a4-1d02-42ff-a1d3-50f60b9c5208', 'Yeni nesil soru çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', 'dfc7005b-0b12-413e-9cdf-d0d86e6b3d65', 'Çıkmış sorular üzerinden tekrar'),
-	('5eed0000-0000-4000-8000-000000000001', 'a1c3a61c-3663-44b2-8f6e-3d4f16303fb7', 'Deneme yanlışlarının çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', '9ec1b0d5-5d4c-4c73-b6e4-2e39a1bfa0a2', 'Kazanım testi ve değerlendirme'),
-	('5eed0000-0000-4000-8000-000000000001', '8337c57f-89e0-4278-b6e2-f04e6ad33ace', 'Konu anlatımı ve örnek sorular'),
-	('5eed0000-0000-4000-8000-000000000001', '4fb137b8-70d2-44d3-842c-3e24da0aad51', 'Yeni nesil soru çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', '66ec9d11-62c2-4a6a-889d-9a2cc803af8d', 'Çıkmış sorular üzerinden tekrar'),
-	('5eed0000-0000-4000-8000-000000000001', '4177af03-fdd7-47b5-b5cb-ddf8119354ec', 'Deneme yanlışlarının çözümü'),
-	('5eed0000-0000-4000-8000-000000000001', 'f02b9b6b-a6fa-474a-ab19-fb098e404fa9', 'Kazanım testi ve değerlendirme');
+	('5eed0000-0000-4000-8000-000000000001', '4047ae7a-33e4-4ed3-9eb3-211c23fcaf75', 'Konu anlatımı ve örnek sorular'),
+	('5eed0000-0000-4000-8000-000000000001', 'db1f7125-6f05-414d-b9e5-1edc01c52aad', 'Yeni nesil soru çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '18a593cb-470c-4d68-b446-8ed23fcabd16', 'Çıkmış sorular üzerinden tekrar'),
+	('5eed0000-0000-4000-8000-000000000001', '987343b8-9ad7-4bee-ba5b-f6b434071afc', 'Deneme yanlışlarının çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '74640d51-5003-494a-bcd6-e88f8aac11db', 'Kazanım testi ve değerlendirme'),
+	('5eed0000-0000-4000-8000-000000000001', '669c031b-1a4f-4eee-b7a2-8c60783f1832', 'Konu anlatımı ve örnek sorular'),
+	('5eed0000-0000-4000-8000-000000000001', '5d564b7a-ebaf-4646-b773-c20bf1c82971', 'Yeni nesil soru çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '48ce28a3-75ff-4007-89cd-4ee33407d811', 'Çıkmış sorular üzerinden tekrar'),
+	('5eed0000-0000-4000-8000-000000000001', '0edeb2ef-0dd3-4491-a690-aa92b405c965', 'Deneme yanlışlarının çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '5f80b1ef-ce95-4c91-833a-3b84b055c8b9', 'Kazanım testi ve değerlendirme'),
+	('5eed0000-0000-4000-8000-000000000001', '233feb13-d33a-45dd-9d17-0cce13703753', 'Konu anlatımı ve örnek sorular'),
+	('5eed0000-0000-4000-8000-000000000001', '6e6d99e5-3882-431e-a62c-604b7f91b016', 'Yeni nesil soru çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', 'f8615402-db27-4800-9f1b-7ef14e2a3e72', 'Çıkmış sorular üzerinden tekrar'),
+	('5eed0000-0000-4000-8000-000000000001', 'b02e849e-c6d4-4ab4-8da9-26898fc16d8a', 'Deneme yanlışlarının çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '94deed39-e1c8-4a78-8edf-823d008db9b7', 'Yeni nesil soru çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '04959905-8029-4819-8c13-947d54febe8d', 'Çıkmış sorular üzerinden tekrar'),
+	('5eed0000-0000-4000-8000-000000000001', '5754a8ad-d50a-41e5-8dc3-a4f7dafa2c2e', 'Deneme yanlışlarının çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', 'c9469813-76f4-489b-8bb6-8c48726ead29', 'Kazanım testi ve değerlendirme'),
+	('5eed0000-0000-4000-8000-000000000001', '083fec9e-05d2-4aad-86a4-20be1fdeb937', 'Konu anlatımı ve örnek sorular'),
+	('5eed0000-0000-4000-8000-000000000001', '8f53b219-dc57-4a0b-a699-c016ad8c761b', 'Yeni nesil soru çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '3830b000-842d-4116-b939-a83e37d41ec3', 'Çıkmış sorular üzerinden tekrar'),
+	('5eed0000-0000-4000-8000-000000000001', '0062d187-820f-470b-a6ee-b1c2f63ede3d', 'Deneme yanlışlarının çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '2140a648-5acf-4775-8070-bf6e8a2c6fc6', 'Kazanım testi ve değerlendirme'),
+	('5eed0000-0000-4000-8000-000000000001', 'fc63e5ce-de06-4359-b989-b2f6a81939fe', 'Konu anlatımı ve örnek sorular'),
+	('5eed0000-0000-4000-8000-000000000001', 'ae45fd26-f87c-4cac-bd3f-3b393bfc0ad6', 'Yeni nesil soru çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '0ecb0172-68e3-4dee-a80b-2134f841fb27', 'Çıkmış sorular üzerinden tekrar'),
+	('5eed0000-0000-4000-8000-000000000001', '66996631-326d-454a-9859-8138535e6092', 'Deneme yanlışlarının çözümü'),
+	('5eed0000-0000-4000-8000-000000000001', '1ffdba03-c88a-4b46-8faa-ee890a82627f', 'Kazanım testi ve değerlendirme');
 
 
 --
@@ -2655,13 +2655,13 @@ INSERT INTO public.covered_topics VALUES
 --
 
 INSERT INTO public.credentials VALUES
-	('ddcea3ef-0342-4496-8fcc-619143cf17c7', '$argon2id$v=19$m=19456,t=2,p=1$CsnvfI2n1e6pMIYbirMdAA$ffNT0pFpVYF5d3cCGlbixSB4WQYlx03FcB3UiLSLWX0'),
-	('934eab2e-a3fb-416a-93f0-d562b74d30df', '$argon2id$v=19$m=19456,t=2,p=1$j0s1wi0K57xpRJ/GHtp2pQ$s04zf355WuhzSBeGqzgRzdRxnz3s634vr0tRB/mLoR8'),
-	('a74885f8-fe48-4245-9ff8-fe6221f3f85f', '$argon2id$v=19$m=19456,t=2,p=1$9ubcp+MyyOyFh8LqR1GwNg$TIuFCsLjI7+SRMih2kLKOPkgDY4MNde+oL78/DEm26Y'),
-	('de927e00-ab51-438e-9bcf-0a53adc498e8', '$argon2id$v=19$m=19456,t=2,p=1$cptLrC6jIxfGqa0C6NdyTQ$bKisbN+IDzRif1DsnA+9WcgvgNs9AaZIdrUfwE9PNOc'),
-	('47515441-b155-43ea-9d1b-78ef5441da53', '$argon2id$v=19$m=19456,t=2,p=1$sTtshL+IBybGdauH5FCwPg$EFgVTfuK4enBpdr2bgCKcPANwJP1FzJo8OWAAY0cgOw'),
-	('60583d4a-641c-4904-831a-aadd7e5a776c', '$argon2id$v=19$m=19456,t=2,p=1$f2/E1uCF0LgoLZ+v8D0A4w$nu8YeT5KrcFQCTMpCUMSlW7/JaqpofmRJqj77zH2nTU'),
-	('84b989ac-9b64-45ca-93e4-738ac2524560', '$argon2id$v=19$m=19456,t=2,p=1$LXGIxFkTxJgFfSqD+TSIUw$dm58l9Aq4B7mfMtkO+plLEwCSntwrN2Tyog8xpvpatI');
+	('076d8b0a-9ca7-41b4-835d-9a08f245ce33', '$argon2id$v=19$m=19456,t=2,p=1$Tt3tAQMvpuLI6qasin+2bA$Z8d0WHnS42ndEZkE3KvRPN54OodxXt5RaSUftvhpuA8'),
+	('a8af73ce-8256-455a-ae55-5fae536b4a3a', '$argon2id$v=19$m=19456,t=2,p=1$p5eyO4gtcwGo9+Sp+RvMGw$YZoak2WItRYncjMiI7kposVUt7GCHqBF9NhFIie7cA8'),
+	('08a86984-7516-435d-a02b-0972697b1758', '$argon2id$v=19$m=19456,t=2,p=1$ZzIByErHF7/ypV1JwPXr8w$O9WR25qDCG4xb9376RbEjf3FQSzwl9WyO/UsT/PVBx8'),
+	('fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '$argon2id$v=19$m=19456,t=2,p=1$t8HL737yRofD0hV1wdibNw$/0gQKOcL2a5cYTowwQfyvu5ZXj6beU6/V5LJ5UgprCY'),
+	('58a8aed1-d5c1-4a03-9515-9a1b9f590514', '$argon2id$v=19$m=19456,t=2,p=1$6rnGa5lF9rThfRKxcvxw0Q$aGStF7F2YVxiE+fNbZy/2wGIZMAmO0qHm734o6iOl+c'),
+	('6c22954c-eea9-4a88-874d-c4b1bb432818', '$argon2id$v=19$m=19456,t=2,p=1$k0Km2l5h+WD4O94asytLug$n+N092WAX53ETajdWuUWoIcwjtVyW+zj7R1o29ex8MI'),
+	('60b78592-4ae0-46d3-a9e0-8a4464dc862e', '$argon2id$v=19$m=19456,t=2,p=1$C9zt+XXOg8TyqtRqZWurwg$AY1ABjCmSL0ADw2owIcWrysVdKlAiIm38I4wtD9GW6U');
 
 
 --
@@ -2669,8 +2669,8 @@ INSERT INTO public.credentials VALUES
 --
 
 INSERT INTO public.deletion_requests VALUES
-	('9954481c-1d1a-43b0-b685-df5a99297fce', '5eed0000-0000-4000-8000-000000000001', NULL, '2026-11-28 11:20:00+00', '2026-12-01 11:20:00+00'),
-	('2c63489e-0cfa-470e-b477-3ab65d225a85', '5eed0000-0000-4000-8000-000000000001', NULL, '2027-01-06 11:20:00+00', NULL);
+	('c4931790-bb55-4759-ab9d-e60dbed84b47', '5eed0000-0000-4000-8000-000000000001', NULL, '2026-11-28 11:20:00+00', '2026-12-01 11:20:00+00'),
+	('e8ea3282-887e-434c-8f2e-fa111d4f0ddd', '5eed0000-0000-4000-8000-000000000001', NULL, '2027-01-06 11:20:00+00', NULL);
 
 
 --
@@ -2678,64 +2678,64 @@ INSERT INTO public.deletion_requests VALUES
 --
 
 INSERT INTO public.exam_averages VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'lgs_english', 5.47, 19),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', NULL, 'lgs_english', 5.68, 38),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'lgs_history', 6.32, 19),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', NULL, 'lgs_history', 6.55, 38),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'lgs_math', 9.11, 19),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', NULL, 'lgs_math', 8.77, 38),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'lgs_religion', 7.48, 19),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', NULL, 'lgs_religion', 7.76, 38),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'lgs_science', 10.60, 19),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', NULL, 'lgs_science', 10.39, 38),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'lgs_turkish', 12.53, 19),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', NULL, 'lgs_turkish', 12.43, 38),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', NULL, 51.49, 19),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', NULL, NULL, 51.60, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_biology', 3.18, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_biology', 3.39, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_chemistry', 4.66, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_chemistry', 4.34, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_geography', 2.68, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_geography', 2.82, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_history', 2.89, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_history', 2.89, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_math', 18.47, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_math', 19.11, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_philosophy', 3.00, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_philosophy', 2.94, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_physics', 2.83, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_physics', 2.61, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_religion', 3.09, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_religion', 3.05, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'tyt_turkish', 26.43, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, 'tyt_turkish', 26.55, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', NULL, 67.25, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', NULL, NULL, 67.70, 38),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_biology', 6.75, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_biology', 7.52, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_chemistry', 7.10, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_chemistry', 7.58, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_geography_1', 3.45, 14),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_geography_1', 3.18, 26),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_geography_2', 6.11, 7),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_geography_2', 6.15, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_history_1', 6.04, 14),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_history_1', 5.88, 26),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_history_2', 6.57, 7),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_history_2', 6.13, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_literature', 14.38, 14),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_literature', 13.90, 26),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_math', 15.96, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_math', 17.05, 26),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_philosophy', 7.29, 7),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_philosophy', 6.79, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_physics', 7.60, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_physics', 8.67, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'ayt_religion', 3.11, 7),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, 'ayt_religion', 3.27, 12),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', NULL, 41.80, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', NULL, NULL, 41.94, 38);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '361a8db7-4928-4115-878a-d1765f20a1f2', 'lgs_english', 5.47, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', NULL, 'lgs_english', 5.68, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '361a8db7-4928-4115-878a-d1765f20a1f2', 'lgs_history', 6.32, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', NULL, 'lgs_history', 6.55, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '361a8db7-4928-4115-878a-d1765f20a1f2', 'lgs_math', 9.11, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', NULL, 'lgs_math', 8.77, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '361a8db7-4928-4115-878a-d1765f20a1f2', 'lgs_religion', 7.48, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', NULL, 'lgs_religion', 7.76, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '361a8db7-4928-4115-878a-d1765f20a1f2', 'lgs_science', 10.60, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', NULL, 'lgs_science', 10.39, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '361a8db7-4928-4115-878a-d1765f20a1f2', 'lgs_turkish', 12.53, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', NULL, 'lgs_turkish', 12.43, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '361a8db7-4928-4115-878a-d1765f20a1f2', NULL, 51.49, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', NULL, NULL, 51.60, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_biology', 3.18, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_biology', 3.39, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_chemistry', 4.66, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_chemistry', 4.34, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_geography', 2.68, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_geography', 2.82, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_history', 2.89, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_history', 2.89, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_math', 18.47, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_math', 19.11, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_philosophy', 3.00, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_philosophy', 2.94, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_physics', 2.83, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_physics', 2.61, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_religion', 3.09, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_religion', 3.05, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'tyt_turkish', 26.43, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, 'tyt_turkish', 26.55, 38),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', NULL, 67.25, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', NULL, NULL, 67.70, 38),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_biology', 6.75, 5),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_biology', 7.52, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_chemistry', 7.10, 5),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_chemistry', 7.58, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_geography_1', 3.45, 14),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_geography_1', 3.18, 26),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_geography_2', 6.11, 7),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_geography_2', 6.15, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_history_1', 6.04, 14),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_history_1', 5.88, 26),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_history_2', 6.57, 7),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_history_2', 6.13, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_literature', 14.38, 14),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_literature', 13.90, 26),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_math', 15.96, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_math', 17.05, 26),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_philosophy', 7.29, 7),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_philosophy', 6.79, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_physics', 7.60, 5),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_physics', 8.67, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'ayt_religion', 3.11, 7),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, 'ayt_religion', 3.27, 12),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', NULL, 41.80, 19),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', NULL, NULL, 41.94, 38);
 
 
 --
@@ -2743,9 +2743,9 @@ INSERT INTO public.exam_averages VALUES
 --
 
 INSERT INTO public.exam_results VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 75, 12, 3, 71.00, false),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 97, 14, 9, 93.50, false),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 62, 16, 2, 58.00, false);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '361a8db7-4928-4115-878a-d1765f20a1f2', 75, 12, 3, 71.00, false),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 97, 14, 9, 93.50, false),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 62, 16, 2, 58.00, false);
 
 
 --
@@ -2753,41 +2753,41 @@ INSERT INTO public.exam_results VALUES
 --
 
 INSERT INTO public.exam_sections VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_turkish', 20, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_history', 10, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_religion', 10, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_english', 10, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_math', 20, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', 'lgs_science', 20, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_turkish', 40, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_history', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_geography', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_philosophy', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_religion', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_math', 40, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_physics', 7, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_chemistry', 7, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'tyt_biology', 6, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_literature', 24, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_history_1', 10, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_geography_1', 6, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_history_2', 11, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_geography_2', 11, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_philosophy', 12, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_religion', 6, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_math', 40, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_physics', 14, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_chemistry', 13, NULL),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'ayt_biology', 13, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_turkish', 40, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_history', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_geography', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_philosophy', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_religion', 5, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_math', 40, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_physics', 7, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_chemistry', 7, NULL),
-	('5eed0000-0000-4000-8000-000000000001', '0db6df5a-751f-4b85-b866-c10ab7e924bb', 'tyt_biology', 6, NULL);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_turkish', 20, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_history', 10, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_religion', 10, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_english', 10, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_math', 20, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'lgs_science', 20, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_turkish', 40, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_history', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_geography', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_philosophy', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_religion', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_math', 40, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_physics', 7, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_chemistry', 7, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', 'tyt_biology', 6, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_literature', 24, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_history_1', 10, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_geography_1', 6, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_history_2', 11, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_geography_2', 11, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_philosophy', 12, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_religion', 6, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_math', 40, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_physics', 14, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_chemistry', 13, NULL),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', 'ayt_biology', 13, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_turkish', 40, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_history', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_geography', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_philosophy', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_religion', 5, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_math', 40, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_physics', 7, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_chemistry', 7, NULL),
+	('5eed0000-0000-4000-8000-000000000001', 'df11c12b-0bee-40b6-9d7c-da3116abfc08', 'tyt_biology', 6, NULL);
 
 
 --
@@ -2795,10 +2795,10 @@ INSERT INTO public.exam_sections VALUES
 --
 
 INSERT INTO public.exams VALUES
-	('8f87ad16-85df-4b70-b2cf-5e53470e07c2', '5eed0000-0000-4000-8000-000000000001', 'LGS Genel Deneme 8', 'LGS', 'Pusula Yayınları', '2027-01-03', true, true, '2027-01-08 10:04:14.344417+00'),
-	('dc54425f-4aff-4fe7-a128-4c01219ab122', '5eed0000-0000-4000-8000-000000000001', 'TYT Genel Deneme 8', 'TYT', 'Pusula Yayınları', '2027-01-02', true, true, '2027-01-08 10:04:14.441725+00'),
-	('ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', '5eed0000-0000-4000-8000-000000000001', 'AYT Genel Deneme 8', 'AYT', 'Pusula Yayınları', '2027-01-03', true, true, '2027-01-08 10:04:14.5259+00'),
-	('0db6df5a-751f-4b85-b866-c10ab7e924bb', '5eed0000-0000-4000-8000-000000000001', 'TYT Genel Deneme 9', 'TYT', 'Kuzey Akademi', '2027-01-08', false, false, '2027-01-08 10:04:14.590748+00');
+	('d9c8a1ca-4659-45aa-8ef5-073f02c8b57b', '5eed0000-0000-4000-8000-000000000001', 'LGS Genel Deneme 8', 'LGS', 'Pusula Yayınları', '2027-01-03', true, true, '2027-01-08 10:23:03.084421+00'),
+	('f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '5eed0000-0000-4000-8000-000000000001', 'TYT Genel Deneme 8', 'TYT', 'Pusula Yayınları', '2027-01-02', true, true, '2027-01-08 10:23:03.149136+00'),
+	('4ed86efa-c147-4706-92e4-2546919ed15e', '5eed0000-0000-4000-8000-000000000001', 'AYT Genel Deneme 8', 'AYT', 'Pusula Yayınları', '2027-01-03', true, true, '2027-01-08 10:23:03.21191+00'),
+	('df11c12b-0bee-40b6-9d7c-da3116abfc08', '5eed0000-0000-4000-8000-000000000001', 'TYT Genel Deneme 9', 'TYT', 'Kuzey Akademi', '2027-01-08', false, false, '2027-01-08 10:23:03.26008+00');
 
 
 --
@@ -2806,12 +2806,12 @@ INSERT INTO public.exams VALUES
 --
 
 INSERT INTO public.homework VALUES
-	('6b019c1c-f999-476e-8de6-84b4b6d39c0e', '5eed0000-0000-4000-8000-000000000001', '55693138-ba81-4207-a202-5caa1d5cf470', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'Demokratikleşme Çabaları çalışması', 'Soru bankasındaki ilk iki test çözülecek. Yapılamayan sorular derse getirilecek.', '2027-01-12'),
-	('98a95206-58ad-4842-be87-515ac58aa675', '5eed0000-0000-4000-8000-000000000001', '27fe9b81-0f4f-498a-a4f1-4e475499e0eb', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'Madde ve Endüstri çalışması', 'Dağıtılan çalışma kâğıdı tamamlanacak.', '2027-01-11'),
-	('897de126-13a3-47e1-871d-6c63c69ad9ab', '5eed0000-0000-4000-8000-000000000001', 'd32e39f7-61c8-418a-b422-2a1b4daeabcc', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 'Parçada Anlam çalışması', 'Konu özeti deftere çıkarılacak, ardından 30 soru çözülecek.', '2027-01-10'),
-	('3b030a73-c0bd-4c56-8539-b954d8957c5e', '5eed0000-0000-4000-8000-000000000001', 'f961a9a4-1d02-42ff-a1d3-50f60b9c5208', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'Sözcükte Yapı ve Ekler çalışması', 'Dağıtılan çalışma kâğıdı tamamlanacak.', '2027-01-12'),
-	('63e26d9d-8002-47fb-8f0b-3cd135f99be5', '5eed0000-0000-4000-8000-000000000001', '8337c57f-89e0-4278-b6e2-f04e6ad33ace', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'Kümeler çalışması', 'Konu özeti deftere çıkarılacak, ardından 30 soru çözülecek.', '2027-01-11'),
-	('6549223e-43d2-48e5-806f-aea82ca93487', '5eed0000-0000-4000-8000-000000000001', 'f02b9b6b-a6fa-474a-ab19-fb098e404fa9', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 'İlk ve Orta Çağlarda Türk Dünyası çalışması', 'Soru bankasındaki ilk iki test çözülecek. Yapılamayan sorular derse getirilecek.', '2027-01-10');
+	('05fc2e7c-d5c6-4150-b439-d168732d237e', '5eed0000-0000-4000-8000-000000000001', '669c031b-1a4f-4eee-b7a2-8c60783f1832', '361a8db7-4928-4115-878a-d1765f20a1f2', 'Demokratikleşme Çabaları çalışması', 'Soru bankasındaki ilk iki test çözülecek. Yapılamayan sorular derse getirilecek.', '2027-01-12'),
+	('9cecee1d-6c32-4464-b890-0c509a5965cd', '5eed0000-0000-4000-8000-000000000001', '5f80b1ef-ce95-4c91-833a-3b84b055c8b9', '361a8db7-4928-4115-878a-d1765f20a1f2', 'Madde ve Endüstri çalışması', 'Dağıtılan çalışma kâğıdı tamamlanacak.', '2027-01-11'),
+	('ef04c039-03d1-4157-9fef-0990d1ae1312', '5eed0000-0000-4000-8000-000000000001', 'b02e849e-c6d4-4ab4-8da9-26898fc16d8a', '361a8db7-4928-4115-878a-d1765f20a1f2', 'Parçada Anlam çalışması', 'Konu özeti deftere çıkarılacak, ardından 30 soru çözülecek.', '2027-01-10'),
+	('dece3ee4-d7d1-44c9-93b2-191ea39585b7', '5eed0000-0000-4000-8000-000000000001', '8f53b219-dc57-4a0b-a699-c016ad8c761b', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'Sözcükte Yapı ve Ekler çalışması', 'Dağıtılan çalışma kâğıdı tamamlanacak.', '2027-01-12'),
+	('be10abb5-ae7f-49eb-8b79-377b8c142dd3', '5eed0000-0000-4000-8000-000000000001', 'fc63e5ce-de06-4359-b989-b2f6a81939fe', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'Kümeler çalışması', 'Konu özeti deftere çıkarılacak, ardından 30 soru çözülecek.', '2027-01-11'),
+	('3a9d0468-f0c8-4b51-beee-a37bf659cc9e', '5eed0000-0000-4000-8000-000000000001', '1ffdba03-c88a-4b46-8faa-ee890a82627f', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 'İlk ve Orta Çağlarda Türk Dünyası çalışması', 'Soru bankasındaki ilk iki test çözülecek. Yapılamayan sorular derse getirilecek.', '2027-01-10');
 
 
 --
@@ -2819,8 +2819,8 @@ INSERT INTO public.homework VALUES
 --
 
 INSERT INTO public.homework_completions VALUES
-	('5eed0000-0000-4000-8000-000000000001', '897de126-13a3-47e1-871d-6c63c69ad9ab', '934eab2e-a3fb-416a-93f0-d562b74d30df'),
-	('5eed0000-0000-4000-8000-000000000001', '6549223e-43d2-48e5-806f-aea82ca93487', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f');
+	('5eed0000-0000-4000-8000-000000000001', 'ef04c039-03d1-4157-9fef-0990d1ae1312', 'a8af73ce-8256-455a-ae55-5fae536b4a3a'),
+	('5eed0000-0000-4000-8000-000000000001', '3a9d0468-f0c8-4b51-beee-a37bf659cc9e', '08a86984-7516-435d-a02b-0972697b1758');
 
 
 --
@@ -2828,8 +2828,8 @@ INSERT INTO public.homework_completions VALUES
 --
 
 INSERT INTO public.institutions VALUES
-	('1d0ea10a-098c-4352-948c-3a4092f28233', 'Ufuk Eğitim Kurumu', false, false, true, '2027-01-08 10:04:11.090347+00'),
-	('5eed0000-0000-4000-8000-000000000001', 'Çınar Kurs Merkezi', true, true, true, '2027-01-08 10:04:11.090347+00');
+	('1b813fe8-1cfd-4acb-bd77-620c6847a853', 'Ufuk Eğitim Kurumu', false, false, true, '2027-01-08 10:23:00.479643+00'),
+	('5eed0000-0000-4000-8000-000000000001', 'Çınar Kurs Merkezi', true, true, true, '2027-01-08 10:23:00.479643+00');
 
 
 --
@@ -2837,7 +2837,7 @@ INSERT INTO public.institutions VALUES
 --
 
 INSERT INTO public.invites VALUES
-	('934eab2e-a3fb-416a-93f0-d562b74d30df', '5eed0000-0000-4000-8000-000000000001', 'mail_sent', '2027-01-08 09:00:00+00');
+	('a8af73ce-8256-455a-ae55-5fae536b4a3a', '5eed0000-0000-4000-8000-000000000001', 'mail_sent', '2027-01-08 09:00:00+00');
 
 
 --
@@ -2845,34 +2845,34 @@ INSERT INTO public.invites VALUES
 --
 
 INSERT INTO public.lesson_topics VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'dff5ab16-3f19-4b94-b420-45da01289045', 'lgs_science_simple_machines'),
-	('5eed0000-0000-4000-8000-000000000001', '3aa42370-3693-497f-b2c5-3a3f5f4ed511', 'lgs_history_democratization'),
-	('5eed0000-0000-4000-8000-000000000001', 'c0c33141-6e8a-4eac-8829-bcfd2a81b538', 'lgs_math_probability'),
-	('5eed0000-0000-4000-8000-000000000001', '0903641c-a8ae-4d77-bf43-d7677ca1b867', 'lgs_turkish_text_types'),
-	('5eed0000-0000-4000-8000-000000000001', '25511669-3f35-445f-808c-23dbc8d43445', 'lgs_science_simple_machines'),
-	('5eed0000-0000-4000-8000-000000000001', '55693138-ba81-4207-a202-5caa1d5cf470', 'lgs_history_democratization'),
-	('5eed0000-0000-4000-8000-000000000001', 'ff460bc0-7922-4891-9b8d-73d227b243ea', 'lgs_religion_example_of_muhammad'),
-	('5eed0000-0000-4000-8000-000000000001', '5d7cae26-b1dc-4d46-ae2a-08dda448df28', 'lgs_math_data_analysis'),
-	('5eed0000-0000-4000-8000-000000000001', '62e92044-fbd4-4e66-af3d-2048aaa382b0', 'lgs_turkish_paragraph_meaning'),
-	('5eed0000-0000-4000-8000-000000000001', '27fe9b81-0f4f-498a-a4f1-4e475499e0eb', 'lgs_science_matter_and_industry'),
-	('5eed0000-0000-4000-8000-000000000001', 'b508ffb7-a81e-48db-b5cc-841c70648252', 'lgs_science_matter_and_industry'),
-	('5eed0000-0000-4000-8000-000000000001', '9a0ab08f-0d76-425c-9728-3c07c2db663f', 'lgs_history_kemalism_and_modernization'),
-	('5eed0000-0000-4000-8000-000000000001', 'cc0c3010-4e77-4941-bd2c-0788bf126545', 'lgs_math_data_analysis'),
-	('5eed0000-0000-4000-8000-000000000001', 'd32e39f7-61c8-418a-b422-2a1b4daeabcc', 'lgs_turkish_paragraph_meaning'),
-	('5eed0000-0000-4000-8000-000000000001', 'f0e24228-acbd-44a1-9fd7-89d245f35578', 'tyt_turkish_word_structure'),
-	('5eed0000-0000-4000-8000-000000000001', 'd54e8b76-5539-4346-9ad2-21aa9183c0ce', 'tyt_physics_heat_and_temperature'),
-	('5eed0000-0000-4000-8000-000000000001', 'faf1a25d-eb97-4715-b6b7-c6f552fe37fb', 'tyt_physics_heat_and_temperature'),
-	('5eed0000-0000-4000-8000-000000000001', '21b38946-5217-4384-9b83-8436ba477e11', 'tyt_history_rise_of_islam'),
-	('5eed0000-0000-4000-8000-000000000001', '24a6cdc4-0185-42ef-a150-09cc5bb6eab9', 'tyt_math_rational_numbers'),
-	('5eed0000-0000-4000-8000-000000000001', 'f961a9a4-1d02-42ff-a1d3-50f60b9c5208', 'tyt_turkish_word_structure'),
-	('5eed0000-0000-4000-8000-000000000001', 'dfc7005b-0b12-413e-9cdf-d0d86e6b3d65', 'ayt_literature_poetry'),
-	('5eed0000-0000-4000-8000-000000000001', 'a1c3a61c-3663-44b2-8f6e-3d4f16303fb7', 'tyt_biology_membrane_transport'),
-	('5eed0000-0000-4000-8000-000000000001', '9ec1b0d5-5d4c-4c73-b6e4-2e39a1bfa0a2', 'tyt_geography_maps'),
-	('5eed0000-0000-4000-8000-000000000001', '8337c57f-89e0-4278-b6e2-f04e6ad33ace', 'ayt_math_sets'),
-	('5eed0000-0000-4000-8000-000000000001', '4fb137b8-70d2-44d3-842c-3e24da0aad51', 'tyt_math_gcd_and_lcm'),
-	('5eed0000-0000-4000-8000-000000000001', '66ec9d11-62c2-4a6a-889d-9a2cc803af8d', 'tyt_turkish_phonology'),
-	('5eed0000-0000-4000-8000-000000000001', '4177af03-fdd7-47b5-b5cb-ddf8119354ec', 'tyt_chemistry_states_of_matter'),
-	('5eed0000-0000-4000-8000-000000000001', 'f02b9b6b-a6fa-474a-ab19-fb098e404fa9', 'tyt_history_early_turkic_world');
+	('5eed0000-0000-4000-8000-000000000001', '4047ae7a-33e4-4ed3-9eb3-211c23fcaf75', 'lgs_science_simple_machines'),
+	('5eed0000-0000-4000-8000-000000000001', 'db1f7125-6f05-414d-b9e5-1edc01c52aad', 'lgs_history_democratization'),
+	('5eed0000-0000-4000-8000-000000000001', '18a593cb-470c-4d68-b446-8ed23fcabd16', 'lgs_math_probability'),
+	('5eed0000-0000-4000-8000-000000000001', '987343b8-9ad7-4bee-ba5b-f6b434071afc', 'lgs_turkish_text_types'),
+	('5eed0000-0000-4000-8000-000000000001', '74640d51-5003-494a-bcd6-e88f8aac11db', 'lgs_science_simple_machines'),
+	('5eed0000-0000-4000-8000-000000000001', '669c031b-1a4f-4eee-b7a2-8c60783f1832', 'lgs_history_democratization'),
+	('5eed0000-0000-4000-8000-000000000001', '5d564b7a-ebaf-4646-b773-c20bf1c82971', 'lgs_religion_example_of_muhammad'),
+	('5eed0000-0000-4000-8000-000000000001', '48ce28a3-75ff-4007-89cd-4ee33407d811', 'lgs_math_data_analysis'),
+	('5eed0000-0000-4000-8000-000000000001', '0edeb2ef-0dd3-4491-a690-aa92b405c965', 'lgs_turkish_paragraph_meaning'),
+	('5eed0000-0000-4000-8000-000000000001', '5f80b1ef-ce95-4c91-833a-3b84b055c8b9', 'lgs_science_matter_and_industry'),
+	('5eed0000-0000-4000-8000-000000000001', '233feb13-d33a-45dd-9d17-0cce13703753', 'lgs_science_matter_and_industry'),
+	('5eed0000-0000-4000-8000-000000000001', '6e6d99e5-3882-431e-a62c-604b7f91b016', 'lgs_history_kemalism_and_modernization'),
+	('5eed0000-0000-4000-8000-000000000001', 'f8615402-db27-4800-9f1b-7ef14e2a3e72', 'lgs_math_data_analysis'),
+	('5eed0000-0000-4000-8000-000000000001', 'b02e849e-c6d4-4ab4-8da9-26898fc16d8a', 'lgs_turkish_paragraph_meaning'),
+	('5eed0000-0000-4000-8000-000000000001', '94deed39-e1c8-4a78-8edf-823d008db9b7', 'tyt_turkish_word_structure'),
+	('5eed0000-0000-4000-8000-000000000001', '04959905-8029-4819-8c13-947d54febe8d', 'tyt_physics_heat_and_temperature'),
+	('5eed0000-0000-4000-8000-000000000001', '5754a8ad-d50a-41e5-8dc3-a4f7dafa2c2e', 'tyt_physics_heat_and_temperature'),
+	('5eed0000-0000-4000-8000-000000000001', 'c9469813-76f4-489b-8bb6-8c48726ead29', 'tyt_history_rise_of_islam'),
+	('5eed0000-0000-4000-8000-000000000001', '083fec9e-05d2-4aad-86a4-20be1fdeb937', 'tyt_math_rational_numbers'),
+	('5eed0000-0000-4000-8000-000000000001', '8f53b219-dc57-4a0b-a699-c016ad8c761b', 'tyt_turkish_word_structure'),
+	('5eed0000-0000-4000-8000-000000000001', '3830b000-842d-4116-b939-a83e37d41ec3', 'ayt_literature_poetry'),
+	('5eed0000-0000-4000-8000-000000000001', '0062d187-820f-470b-a6ee-b1c2f63ede3d', 'tyt_biology_membrane_transport'),
+	('5eed0000-0000-4000-8000-000000000001', '2140a648-5acf-4775-8070-bf6e8a2c6fc6', 'tyt_geography_maps'),
+	('5eed0000-0000-4000-8000-000000000001', 'fc63e5ce-de06-4359-b989-b2f6a81939fe', 'ayt_math_sets'),
+	('5eed0000-0000-4000-8000-000000000001', 'ae45fd26-f87c-4cac-bd3f-3b393bfc0ad6', 'tyt_math_gcd_and_lcm'),
+	('5eed0000-0000-4000-8000-000000000001', '0ecb0172-68e3-4dee-a80b-2134f841fb27', 'tyt_turkish_phonology'),
+	('5eed0000-0000-4000-8000-000000000001', '66996631-326d-454a-9859-8138535e6092', 'tyt_chemistry_states_of_matter'),
+	('5eed0000-0000-4000-8000-000000000001', '1ffdba03-c88a-4b46-8faa-ee890a82627f', 'tyt_history_early_turkic_world');
 
 
 --
@@ -2880,34 +2880,34 @@ INSERT INTO public.lesson_topics VALUES
 --
 
 INSERT INTO public.lessons VALUES
-	('c0c33141-6e8a-4eac-8829-bcfd2a81b538', '5eed0000-0000-4000-8000-000000000001', 'aeb5fa3e-1784-4132-a5da-ac54c2a3b654', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-07', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 1, '09:00:00', '09:40:00'),
-	('5d7cae26-b1dc-4d46-ae2a-08dda448df28', '5eed0000-0000-4000-8000-000000000001', '15bcc709-5d59-47c6-a7d7-190c384695eb', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-06', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 2, '09:50:00', '10:30:00'),
-	('cc0c3010-4e77-4941-bd2c-0788bf126545', '5eed0000-0000-4000-8000-000000000001', 'd0663c32-cfca-4a4a-b9c6-b16fdaa44238', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-05', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 3, '10:40:00', '11:20:00'),
-	('24a6cdc4-0185-42ef-a150-09cc5bb6eab9', '5eed0000-0000-4000-8000-000000000001', '82de2f06-aee6-4e3d-b19e-8e6b7bfb0eed', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-07', '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 3, '10:40:00', '11:20:00'),
-	('8337c57f-89e0-4278-b6e2-f04e6ad33ace', '5eed0000-0000-4000-8000-000000000001', '9641f96b-aa8a-44f9-9a65-f1b5ca74a241', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-06', '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 4, '11:30:00', '12:10:00'),
-	('4fb137b8-70d2-44d3-842c-3e24da0aad51', '5eed0000-0000-4000-8000-000000000001', '502e1355-f55d-464e-9690-bcb1d9661df8', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-05', '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 1, '09:00:00', '09:40:00'),
-	('0903641c-a8ae-4d77-bf43-d7677ca1b867', '5eed0000-0000-4000-8000-000000000001', '4de58ab9-52f4-4e0e-bd0d-1a292415f1a0', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-07', NULL, 'lgs_turkish', 2, '09:50:00', '10:30:00'),
-	('62e92044-fbd4-4e66-af3d-2048aaa382b0', '5eed0000-0000-4000-8000-000000000001', 'd8e4baad-aec1-49e5-bbad-d38ac0b3b687', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-06', NULL, 'lgs_turkish', 3, '10:40:00', '11:20:00'),
-	('d32e39f7-61c8-418a-b422-2a1b4daeabcc', '5eed0000-0000-4000-8000-000000000001', '096110eb-d5eb-42b1-8328-8217ce33652d', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-05', NULL, 'lgs_turkish', 4, '11:30:00', '12:10:00'),
-	('f0e24228-acbd-44a1-9fd7-89d245f35578', '5eed0000-0000-4000-8000-000000000001', '999d4d9e-3070-42d3-bf48-dccbf5b3dd21', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-08', NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00'),
-	('f961a9a4-1d02-42ff-a1d3-50f60b9c5208', '5eed0000-0000-4000-8000-000000000001', 'd29d13df-e2de-4177-b0c9-9c61ac2f948b', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-07', NULL, 'tyt_turkish', 4, '11:30:00', '12:10:00'),
-	('dfc7005b-0b12-413e-9cdf-d0d86e6b3d65', '5eed0000-0000-4000-8000-000000000001', 'e1623c60-b2f8-4dfb-a35e-b3a47091481d', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-06', NULL, 'ayt_literature', 1, '09:00:00', '09:40:00'),
-	('66ec9d11-62c2-4a6a-889d-9a2cc803af8d', '5eed0000-0000-4000-8000-000000000001', 'b4901764-b9d1-4458-a78f-71ab54f662fb', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-05', NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00'),
-	('dff5ab16-3f19-4b94-b420-45da01289045', '5eed0000-0000-4000-8000-000000000001', '44f1a8f7-4478-4e8d-9395-8db5ab44ac5a', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-08', NULL, 'lgs_science', 1, '09:00:00', '09:40:00'),
-	('25511669-3f35-445f-808c-23dbc8d43445', '5eed0000-0000-4000-8000-000000000001', '61d4c743-ee5e-4fa3-aace-9125b0985fb0', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-07', NULL, 'lgs_science', 3, '10:40:00', '11:20:00'),
-	('27fe9b81-0f4f-498a-a4f1-4e475499e0eb', '5eed0000-0000-4000-8000-000000000001', '583ae153-a91e-42c0-8dec-160634790fb5', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-06', NULL, 'lgs_science', 4, '11:30:00', '12:10:00'),
-	('b508ffb7-a81e-48db-b5cc-841c70648252', '5eed0000-0000-4000-8000-000000000001', '2fa93d8d-6ff3-4e2c-a450-4c2a5f297c6f', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-05', NULL, 'lgs_science', 1, '09:00:00', '09:40:00'),
-	('d54e8b76-5539-4346-9ad2-21aa9183c0ce', '5eed0000-0000-4000-8000-000000000001', 'da10c6b1-b6d0-4bf3-8670-3226204feca9', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-08', NULL, 'tyt_physics', 3, '10:40:00', '11:20:00'),
-	('faf1a25d-eb97-4715-b6b7-c6f552fe37fb', '5eed0000-0000-4000-8000-000000000001', '0c50bd0b-a223-4d3d-8cf6-ab7755638829', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-07', NULL, 'tyt_physics', 1, '09:00:00', '09:40:00'),
-	('a1c3a61c-3663-44b2-8f6e-3d4f16303fb7', '5eed0000-0000-4000-8000-000000000001', '18d031ed-db46-4a48-8c92-29f9acecfde9', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-06', NULL, 'tyt_biology', 2, '09:50:00', '10:30:00'),
-	('4177af03-fdd7-47b5-b5cb-ddf8119354ec', '5eed0000-0000-4000-8000-000000000001', '6e19dd2d-d105-428b-8231-30ea15c31ed5', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-05', NULL, 'tyt_chemistry', 3, '10:40:00', '11:20:00'),
-	('3aa42370-3693-497f-b2c5-3a3f5f4ed511', '5eed0000-0000-4000-8000-000000000001', 'a181c542-ba63-4cb9-a192-b33fe905e170', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-08', NULL, 'lgs_history', 2, '09:50:00', '10:30:00'),
-	('55693138-ba81-4207-a202-5caa1d5cf470', '5eed0000-0000-4000-8000-000000000001', 'c587d210-0024-4a61-b252-892c422074aa', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-07', NULL, 'lgs_history', 4, '11:30:00', '12:10:00'),
-	('ff460bc0-7922-4891-9b8d-73d227b243ea', '5eed0000-0000-4000-8000-000000000001', '1c1c1ab1-6ce2-4e39-8a92-0257023a1e4c', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-06', NULL, 'lgs_religion', 1, '09:00:00', '09:40:00'),
-	('9a0ab08f-0d76-425c-9728-3c07c2db663f', '5eed0000-0000-4000-8000-000000000001', '9c1efc82-25fb-4b8f-9400-3e7f411d8a8d', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '2027-01-05', NULL, 'lgs_history', 2, '09:50:00', '10:30:00'),
-	('21b38946-5217-4384-9b83-8436ba477e11', '5eed0000-0000-4000-8000-000000000001', '02787037-398d-4a22-8bd5-d0d8bd28e601', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-07', NULL, 'tyt_history', 2, '09:50:00', '10:30:00'),
-	('9ec1b0d5-5d4c-4c73-b6e4-2e39a1bfa0a2', '5eed0000-0000-4000-8000-000000000001', 'ddd01140-ec6f-4086-b9bc-9ec63a906848', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-06', NULL, 'tyt_geography', 3, '10:40:00', '11:20:00'),
-	('f02b9b6b-a6fa-474a-ab19-fb098e404fa9', '5eed0000-0000-4000-8000-000000000001', 'e6ebbcbe-fc97-41ff-a197-033d66715396', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '2027-01-05', NULL, 'tyt_history', 4, '11:30:00', '12:10:00');
+	('18a593cb-470c-4d68-b446-8ed23fcabd16', '5eed0000-0000-4000-8000-000000000001', '7e4b830c-4369-471e-aef4-f213e9268d75', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-07', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 1, '09:00:00', '09:40:00'),
+	('48ce28a3-75ff-4007-89cd-4ee33407d811', '5eed0000-0000-4000-8000-000000000001', '11cb21ad-a855-45a3-b6fd-cec86cc14ce2', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-06', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 2, '09:50:00', '10:30:00'),
+	('f8615402-db27-4800-9f1b-7ef14e2a3e72', '5eed0000-0000-4000-8000-000000000001', '5f977b71-797d-4ce7-a4ce-1f9da728fb68', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-05', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 3, '10:40:00', '11:20:00'),
+	('083fec9e-05d2-4aad-86a4-20be1fdeb937', '5eed0000-0000-4000-8000-000000000001', '7f14afea-0030-4cd0-9d97-f29a25be8f87', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-07', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 3, '10:40:00', '11:20:00'),
+	('fc63e5ce-de06-4359-b989-b2f6a81939fe', '5eed0000-0000-4000-8000-000000000001', '6f7357f5-4e54-4e8f-b83c-3130555845d1', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-06', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 4, '11:30:00', '12:10:00'),
+	('ae45fd26-f87c-4cac-bd3f-3b393bfc0ad6', '5eed0000-0000-4000-8000-000000000001', '8b28bf7c-ed1f-40c9-a7cf-3b89cf0e70d9', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-05', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 1, '09:00:00', '09:40:00'),
+	('987343b8-9ad7-4bee-ba5b-f6b434071afc', '5eed0000-0000-4000-8000-000000000001', 'ef26131d-021a-437c-ae53-746f75a0287a', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-07', NULL, 'lgs_turkish', 2, '09:50:00', '10:30:00'),
+	('0edeb2ef-0dd3-4491-a690-aa92b405c965', '5eed0000-0000-4000-8000-000000000001', '98f8b8de-c918-42f4-861d-9e854986d8db', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-06', NULL, 'lgs_turkish', 3, '10:40:00', '11:20:00'),
+	('b02e849e-c6d4-4ab4-8da9-26898fc16d8a', '5eed0000-0000-4000-8000-000000000001', '95407214-0120-4925-b240-44c42387eec3', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-05', NULL, 'lgs_turkish', 4, '11:30:00', '12:10:00'),
+	('94deed39-e1c8-4a78-8edf-823d008db9b7', '5eed0000-0000-4000-8000-000000000001', '9d5c93af-6e12-40e1-ac49-c0634ac7e0b9', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-08', NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00'),
+	('8f53b219-dc57-4a0b-a699-c016ad8c761b', '5eed0000-0000-4000-8000-000000000001', '4b1f713b-4c30-4937-aad4-8908df8c3880', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-07', NULL, 'tyt_turkish', 4, '11:30:00', '12:10:00'),
+	('3830b000-842d-4116-b939-a83e37d41ec3', '5eed0000-0000-4000-8000-000000000001', '987b953e-c835-4f10-a667-b15d8214e2b7', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-06', NULL, 'ayt_literature', 1, '09:00:00', '09:40:00'),
+	('0ecb0172-68e3-4dee-a80b-2134f841fb27', '5eed0000-0000-4000-8000-000000000001', '5f69dd91-b420-4399-ab54-29d9d348ad0e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-05', NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00'),
+	('4047ae7a-33e4-4ed3-9eb3-211c23fcaf75', '5eed0000-0000-4000-8000-000000000001', '1cb10444-3171-4ca0-a659-e371916b3cce', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-08', NULL, 'lgs_science', 1, '09:00:00', '09:40:00'),
+	('74640d51-5003-494a-bcd6-e88f8aac11db', '5eed0000-0000-4000-8000-000000000001', '705e89ed-8378-4ee8-a6f7-8aecfa0a63f1', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-07', NULL, 'lgs_science', 3, '10:40:00', '11:20:00'),
+	('5f80b1ef-ce95-4c91-833a-3b84b055c8b9', '5eed0000-0000-4000-8000-000000000001', '85ab7be8-0c93-4754-b516-6b04e4acfc7c', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-06', NULL, 'lgs_science', 4, '11:30:00', '12:10:00'),
+	('233feb13-d33a-45dd-9d17-0cce13703753', '5eed0000-0000-4000-8000-000000000001', 'a0f61b55-a988-4bb0-a22a-0460f2ae09d8', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-05', NULL, 'lgs_science', 1, '09:00:00', '09:40:00'),
+	('04959905-8029-4819-8c13-947d54febe8d', '5eed0000-0000-4000-8000-000000000001', '32c01bf5-05a4-45b2-b8c9-e186a0f8f393', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-08', NULL, 'tyt_physics', 3, '10:40:00', '11:20:00'),
+	('5754a8ad-d50a-41e5-8dc3-a4f7dafa2c2e', '5eed0000-0000-4000-8000-000000000001', 'cba99d79-4a82-47ee-aeb7-fc1b81474dfc', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-07', NULL, 'tyt_physics', 1, '09:00:00', '09:40:00'),
+	('0062d187-820f-470b-a6ee-b1c2f63ede3d', '5eed0000-0000-4000-8000-000000000001', '599ae20d-f5f1-4c40-a622-337b1417b56e', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-06', NULL, 'tyt_biology', 2, '09:50:00', '10:30:00'),
+	('66996631-326d-454a-9859-8138535e6092', '5eed0000-0000-4000-8000-000000000001', '2860ccd4-17ac-46ab-839d-9243ec27d492', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-05', NULL, 'tyt_chemistry', 3, '10:40:00', '11:20:00'),
+	('db1f7125-6f05-414d-b9e5-1edc01c52aad', '5eed0000-0000-4000-8000-000000000001', 'cad4ac50-4416-4111-86f6-50f83c9365bc', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-08', NULL, 'lgs_history', 2, '09:50:00', '10:30:00'),
+	('669c031b-1a4f-4eee-b7a2-8c60783f1832', '5eed0000-0000-4000-8000-000000000001', 'f66aecee-2358-4296-b667-b3b25b0dded0', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-07', NULL, 'lgs_history', 4, '11:30:00', '12:10:00'),
+	('5d564b7a-ebaf-4646-b773-c20bf1c82971', '5eed0000-0000-4000-8000-000000000001', '57377fd1-5eb6-4d05-9d2b-3967fc2ce36f', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-06', NULL, 'lgs_religion', 1, '09:00:00', '09:40:00'),
+	('6e6d99e5-3882-431e-a62c-604b7f91b016', '5eed0000-0000-4000-8000-000000000001', '94993776-a422-4756-97a8-40d4fdba20b2', '361a8db7-4928-4115-878a-d1765f20a1f2', '2027-01-05', NULL, 'lgs_history', 2, '09:50:00', '10:30:00'),
+	('c9469813-76f4-489b-8bb6-8c48726ead29', '5eed0000-0000-4000-8000-000000000001', '96f99f47-08b5-4491-a7ab-ab3efc62a671', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-07', NULL, 'tyt_history', 2, '09:50:00', '10:30:00'),
+	('2140a648-5acf-4775-8070-bf6e8a2c6fc6', '5eed0000-0000-4000-8000-000000000001', '77f4f135-5aab-4f0b-bab9-fbc27d91a2b9', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-06', NULL, 'tyt_geography', 3, '10:40:00', '11:20:00'),
+	('1ffdba03-c88a-4b46-8faa-ee890a82627f', '5eed0000-0000-4000-8000-000000000001', 'f7068ffa-7d0e-44c3-9e73-fb865e27895c', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '2027-01-05', NULL, 'tyt_history', 4, '11:30:00', '12:10:00');
 
 
 --
@@ -2915,10 +2915,10 @@ INSERT INTO public.lessons VALUES
 --
 
 INSERT INTO public.notification_deliveries VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'f809a280-6d8d-4d5d-9294-f04a939231ec', 'push', 'sent', NULL, 1, '2027-01-07 16:40:00+00'),
-	('5eed0000-0000-4000-8000-000000000001', 'c5b40b0b-559f-405d-961a-1d6546b9df8d', 'push', 'sent', NULL, 1, '2027-01-04 05:30:00+00'),
-	('5eed0000-0000-4000-8000-000000000001', '74ae1e86-7335-4ae1-9bfc-10e4aa673350', 'push', 'sent', NULL, 1, '2027-01-03 16:20:00+00'),
-	('5eed0000-0000-4000-8000-000000000001', '073ec677-7ba4-4b0b-ad5d-a9d333825b50', 'push', 'sent', NULL, 1, '2026-12-30 06:45:00+00');
+	('5eed0000-0000-4000-8000-000000000001', 'b291c2ac-6f3a-4c00-819e-c67bbd887955', 'push', 'sent', NULL, 1, '2027-01-07 16:40:00+00'),
+	('5eed0000-0000-4000-8000-000000000001', '26f295bf-7c21-4d41-afd6-f5ccfe4a6d9c', 'push', 'sent', NULL, 1, '2027-01-04 05:30:00+00'),
+	('5eed0000-0000-4000-8000-000000000001', 'c298a8da-6944-4308-873b-24975a6e0546', 'push', 'sent', NULL, 1, '2027-01-03 16:20:00+00'),
+	('5eed0000-0000-4000-8000-000000000001', 'ca70fa5b-bb96-4a42-9359-c99ff42d392c', 'push', 'sent', NULL, 1, '2026-12-30 06:45:00+00');
 
 
 --
@@ -2926,31 +2926,31 @@ INSERT INTO public.notification_deliveries VALUES
 --
 
 INSERT INTO public.notifications OVERRIDING SYSTEM VALUE VALUES
-	('f809a280-6d8d-4d5d-9294-f04a939231ec', 12, '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'homework', 'Yeni ödev', 'İnkılap Tarihi · Demokratikleşme Çabaları çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
-	('17d30753-6b30-4eee-9e26-0b172c0125cd', 13, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'homework', 'Deniz: Yeni ödev', 'İnkılap Tarihi · Demokratikleşme Çabaları çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
-	('a2fb752f-6643-49e7-92e5-3f56412ff58f', 16, '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'homework', 'Yeni ödev', 'Türkçe · Sözcükte Yapı ve Ekler çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
-	('95201e3f-c319-43dc-802f-0c99eb4def57', 17, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'homework', 'Ünal: Yeni ödev', 'Türkçe · Sözcükte Yapı ve Ekler çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
-	('c5b40b0b-559f-405d-961a-1d6546b9df8d', 7, '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'program', 'Haftalık program hazır', '4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
-	('74ae1e86-7335-4ae1-9bfc-10e4aa673350', 1, '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'exam', 'Deneme sonucu açıklandı', 'LGS Genel Deneme 8 · 71,00 net', '{"type": "examResult", "examId": "8f87ad16-85df-4b70-b2cf-5e53470e07c2"}', DEFAULT, DEFAULT, 'exam:8f87ad16-85df-4b70-b2cf-5e53470e07c2', true, '2027-01-03 16:20:00+00'),
-	('fe9d3e44-ac30-4c09-81cb-eec5aa262ce7', 2, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'exam', 'Deneme sonucu açıklandı', 'Deniz İnce · LGS Genel Deneme 8 · 71,00 net', '{"type": "examResult", "examId": "8f87ad16-85df-4b70-b2cf-5e53470e07c2"}', DEFAULT, DEFAULT, 'exam:8f87ad16-85df-4b70-b2cf-5e53470e07c2', true, '2027-01-03 16:20:00+00'),
-	('aff7f5fb-af2c-4eb2-bf83-35a7d7f47ba1', 3, '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'exam', 'Deneme sonucu açıklandı', 'AYT Genel Deneme 8 · 58,00 net', '{"type": "examResult", "examId": "ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4"}', DEFAULT, DEFAULT, 'exam:ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', true, '2027-01-03 16:20:00+00'),
-	('e797b76c-85c3-4bd3-9ad4-b6abb88c84c4', 4, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'exam', 'Deneme sonucu açıklandı', 'Ünal Şahin · AYT Genel Deneme 8 · 58,00 net', '{"type": "examResult", "examId": "ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4"}', DEFAULT, DEFAULT, 'exam:ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', true, '2027-01-03 16:20:00+00'),
-	('5108b796-b67b-4f19-9588-7bb39818b1b3', 5, '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'exam', 'Deneme sonucu açıklandı', 'TYT Genel Deneme 8 · 93,50 net', '{"type": "examResult", "examId": "dc54425f-4aff-4fe7-a128-4c01219ab122"}', DEFAULT, DEFAULT, 'exam:dc54425f-4aff-4fe7-a128-4c01219ab122', true, '2027-01-02 16:20:00+00'),
-	('0ad7e6a1-8dfa-476a-8f40-00476d46ea8b', 6, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'exam', 'Deneme sonucu açıklandı', 'Ünal Şahin · TYT Genel Deneme 8 · 93,50 net', '{"type": "examResult", "examId": "dc54425f-4aff-4fe7-a128-4c01219ab122"}', DEFAULT, DEFAULT, 'exam:dc54425f-4aff-4fe7-a128-4c01219ab122', true, '2027-01-02 16:20:00+00'),
-	('089621c2-c326-4d54-88ba-8998545778a6', 8, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'program', 'Haftalık program hazır', 'Deniz İnce · 4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
-	('fc3b3410-1efe-4c3c-9f0b-4a868638a29c', 9, '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'program', 'Haftalık program hazır', '4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
-	('a3699622-7092-4ebd-baf3-886a74d79bad', 10, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'program', 'Haftalık program hazır', 'Ünal Şahin · 4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
-	('8989c62f-f69e-472c-8afe-b12a240ea231', 11, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'absence', 'Deniz 3. derse katılmadı', '5 Ocak · 3. ders Matematik (yok)', '{"type": "absences"}', DEFAULT, DEFAULT, NULL, true, '2027-01-05 17:05:00+00'),
-	('1fbde57e-348f-467d-9eed-98fadabf5aaf', 14, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'absence', 'Ünal derse geç kaldı', '31 Aralık · 1. ders Fizik (geç)', '{"type": "absences"}', DEFAULT, DEFAULT, NULL, true, '2026-12-31 17:05:00+00'),
-	('073ec677-7ba4-4b0b-ad5d-a9d333825b50', 18, '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "0bda274b-6a09-4e53-90df-4fe3a5fd43ce"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
-	('e61be3a5-5567-4142-aaf8-39baa025881f', 19, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "0bda274b-6a09-4e53-90df-4fe3a5fd43ce"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
-	('a73606f7-a514-49f1-871f-2b6e628a5a26', 98, '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "0bda274b-6a09-4e53-90df-4fe3a5fd43ce"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
-	('99b4c28a-1428-4e51-8832-ef3353d59e82', 177, '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "0bda274b-6a09-4e53-90df-4fe3a5fd43ce"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
-	('46289822-e877-4410-bce6-ea658c444be6', 178, '5eed0000-0000-4000-8000-000000000001', '60583d4a-641c-4904-831a-aadd7e5a776c', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "0bda274b-6a09-4e53-90df-4fe3a5fd43ce"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
-	('bf3e3e44-68f6-4afa-a770-7ee84d5eab54', 182, '5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', NULL, 'general', 'Veli toplantısı', 'Deneme sonuçlarını değerlendireceğimiz veli toplantısı 16 Ocak Cumartesi günü yapılacaktır.
+	('b291c2ac-6f3a-4c00-819e-c67bbd887955', 12, '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'homework', 'Yeni ödev', 'İnkılap Tarihi · Demokratikleşme Çabaları çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
+	('f2472f75-e447-4e3d-8500-3e90fa349361', 13, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'homework', 'Deniz: Yeni ödev', 'İnkılap Tarihi · Demokratikleşme Çabaları çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
+	('e33fd9b3-85c8-42e5-9310-2b2ab8ad2666', 16, '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '08a86984-7516-435d-a02b-0972697b1758', 'homework', 'Yeni ödev', 'Türkçe · Sözcükte Yapı ve Ekler çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
+	('0c48fd0e-578f-446a-8265-a6009f7544b7', 17, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '08a86984-7516-435d-a02b-0972697b1758', 'homework', 'Ünal: Yeni ödev', 'Türkçe · Sözcükte Yapı ve Ekler çalışması · Son gün 12 Ocak', '{"type": "homework"}', DEFAULT, DEFAULT, NULL, false, '2027-01-07 16:40:00+00'),
+	('26f295bf-7c21-4d41-afd6-f5ccfe4a6d9c', 7, '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'program', 'Haftalık program hazır', '4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
+	('c298a8da-6944-4308-873b-24975a6e0546', 1, '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'exam', 'Deneme sonucu açıklandı', 'LGS Genel Deneme 8 · 71,00 net', '{"type": "examResult", "examId": "d9c8a1ca-4659-45aa-8ef5-073f02c8b57b"}', DEFAULT, DEFAULT, 'exam:d9c8a1ca-4659-45aa-8ef5-073f02c8b57b', true, '2027-01-03 16:20:00+00'),
+	('8c9574d9-f703-4001-8d38-7bf62e8b4eab', 2, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'exam', 'Deneme sonucu açıklandı', 'Deniz İnce · LGS Genel Deneme 8 · 71,00 net', '{"type": "examResult", "examId": "d9c8a1ca-4659-45aa-8ef5-073f02c8b57b"}', DEFAULT, DEFAULT, 'exam:d9c8a1ca-4659-45aa-8ef5-073f02c8b57b', true, '2027-01-03 16:20:00+00'),
+	('718fa11c-dbb7-4894-a1cc-1205ee1d22e8', 3, '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '08a86984-7516-435d-a02b-0972697b1758', 'exam', 'Deneme sonucu açıklandı', 'AYT Genel Deneme 8 · 58,00 net', '{"type": "examResult", "examId": "4ed86efa-c147-4706-92e4-2546919ed15e"}', DEFAULT, DEFAULT, 'exam:4ed86efa-c147-4706-92e4-2546919ed15e', true, '2027-01-03 16:20:00+00'),
+	('4ef27680-584e-427d-86b9-d012a90e8b1d', 4, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '08a86984-7516-435d-a02b-0972697b1758', 'exam', 'Deneme sonucu açıklandı', 'Ünal Şahin · AYT Genel Deneme 8 · 58,00 net', '{"type": "examResult", "examId": "4ed86efa-c147-4706-92e4-2546919ed15e"}', DEFAULT, DEFAULT, 'exam:4ed86efa-c147-4706-92e4-2546919ed15e', true, '2027-01-03 16:20:00+00'),
+	('9352f17b-8838-404a-8258-b4d19aaf5d98', 5, '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '08a86984-7516-435d-a02b-0972697b1758', 'exam', 'Deneme sonucu açıklandı', 'TYT Genel Deneme 8 · 93,50 net', '{"type": "examResult", "examId": "f6a6c2df-62f3-4bbf-b09d-4151f01e92e1"}', DEFAULT, DEFAULT, 'exam:f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', true, '2027-01-02 16:20:00+00'),
+	('ce79b2f4-5a9c-4e6c-9159-b4727e024bbb', 6, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '08a86984-7516-435d-a02b-0972697b1758', 'exam', 'Deneme sonucu açıklandı', 'Ünal Şahin · TYT Genel Deneme 8 · 93,50 net', '{"type": "examResult", "examId": "f6a6c2df-62f3-4bbf-b09d-4151f01e92e1"}', DEFAULT, DEFAULT, 'exam:f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', true, '2027-01-02 16:20:00+00'),
+	('77d818c9-51d6-4f13-a721-9b58ddd4e271', 8, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'program', 'Haftalık program hazır', 'Deniz İnce · 4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
+	('3c751924-329d-473a-917b-d26b2f3f94c0', 9, '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '08a86984-7516-435d-a02b-0972697b1758', 'program', 'Haftalık program hazır', '4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
+	('9c4c75d9-513e-4c30-bd13-96a8d8160e9b', 10, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '08a86984-7516-435d-a02b-0972697b1758', 'program', 'Haftalık program hazır', 'Ünal Şahin · 4 Ocak haftası', '{"type": "program", "weekStart": "2027-01-04"}', DEFAULT, DEFAULT, NULL, true, '2027-01-04 05:30:00+00'),
+	('1f5b3282-5e2c-4f63-ac12-9da5e943e867', 11, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'absence', 'Deniz 3. derse katılmadı', '5 Ocak · 3. ders Matematik (yok)', '{"type": "absences"}', DEFAULT, DEFAULT, NULL, true, '2027-01-05 17:05:00+00'),
+	('812ea7bc-196e-44bf-a5e9-ab787fe7b599', 14, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '08a86984-7516-435d-a02b-0972697b1758', 'absence', 'Ünal derse geç kaldı', '31 Aralık · 1. ders Fizik (geç)', '{"type": "absences"}', DEFAULT, DEFAULT, NULL, true, '2026-12-31 17:05:00+00'),
+	('ca70fa5b-bb96-4a42-9359-c99ff42d392c', 18, '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "e99e9411-3411-4997-bab1-1812a455813f"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
+	('62411a6e-de74-4bb2-adfc-67e8746d15c9', 19, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "e99e9411-3411-4997-bab1-1812a455813f"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
+	('9d824b54-5738-4fdb-985f-0f8f91ff49ed', 98, '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "e99e9411-3411-4997-bab1-1812a455813f"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
+	('353cc186-ba2a-4ba5-ad8d-48c2c6347305', 177, '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "e99e9411-3411-4997-bab1-1812a455813f"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
+	('49413b3c-f060-4950-9329-30746fa52d2b', 178, '5eed0000-0000-4000-8000-000000000001', '6c22954c-eea9-4a88-874d-c4b1bb432818', NULL, 'general', 'Etüt salonu akşamları açık', 'Etüt salonumuz artık hafta içi her gün 17.00–21.00 arasında açık. Nöbetçi öğretmenlerimiz soru çözümü için salonda olacak.', '{"type": "announcement", "announcementId": "e99e9411-3411-4997-bab1-1812a455813f"}', DEFAULT, DEFAULT, NULL, true, '2026-12-30 06:45:00+00'),
+	('fcf9609a-5135-4875-b3ee-6b662797cc3a', 182, '5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', NULL, 'general', 'Veli toplantısı', 'Deneme sonuçlarını değerlendireceğimiz veli toplantısı 16 Ocak Cumartesi günü yapılacaktır.
 
 Saat: 18.30
-Yer: Konferans salonu', '{"type": "announcement", "announcementId": "98e40c3a-7622-4a31-83af-f023a1c8b4ca"}', DEFAULT, DEFAULT, NULL, true, '2027-01-06 11:10:00+00');
+Yer: Konferans salonu', '{"type": "announcement", "announcementId": "8f3f2831-a39c-4cad-927f-b7bf2edec2af"}', DEFAULT, DEFAULT, NULL, true, '2027-01-06 11:10:00+00');
 
 
 --
@@ -2958,7 +2958,7 @@ Yer: Konferans salonu', '{"type": "announcement", "announcementId": "98e40c3a-76
 --
 
 INSERT INTO public.optical_layouts VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'cc5e19e7-9ac8-40a3-9ed2-54bc3de9eba9', 'Kurum formu', 'LGS', '{"fullName": {"length": 20, "offset": 15}, "sections": [{"offset": 51, "subjectId": "lgs_turkish"}, {"offset": 71, "subjectId": "lgs_history"}, {"offset": 91, "subjectId": "lgs_religion"}, {"offset": 111, "subjectId": "lgs_english"}, {"offset": 131, "subjectId": "lgs_math"}, {"offset": 151, "subjectId": "lgs_science"}], "bookletOffset": 50, "studentNumber": {"length": 5, "offset": 10}}');
+	('5eed0000-0000-4000-8000-000000000001', 'ed2d9b1d-7807-472a-ace1-f8be1e50e9d1', 'Kurum formu', 'LGS', '{"fullName": {"length": 20, "offset": 15}, "sections": [{"offset": 51, "subjectId": "lgs_turkish"}, {"offset": 71, "subjectId": "lgs_history"}, {"offset": 91, "subjectId": "lgs_religion"}, {"offset": 111, "subjectId": "lgs_english"}, {"offset": 131, "subjectId": "lgs_math"}, {"offset": 151, "subjectId": "lgs_science"}], "bookletOffset": 50, "studentNumber": {"length": 5, "offset": 10}}');
 
 
 --
@@ -2966,8 +2966,8 @@ INSERT INTO public.optical_layouts VALUES
 --
 
 INSERT INTO public.parent_children VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', '934eab2e-a3fb-416a-93f0-d562b74d30df'),
-	('5eed0000-0000-4000-8000-000000000001', 'de927e00-ab51-438e-9bcf-0a53adc498e8', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f');
+	('5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', 'a8af73ce-8256-455a-ae55-5fae536b4a3a'),
+	('5eed0000-0000-4000-8000-000000000001', 'fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '08a86984-7516-435d-a02b-0972697b1758');
 
 
 --
@@ -2975,56 +2975,56 @@ INSERT INTO public.parent_children VALUES
 --
 
 INSERT INTO public.program_tasks VALUES
-	('6d68bdca-d951-4565-ad54-4e84c2c9dd43', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-04', 0, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'study', 0, NULL),
-	('579c6357-82fb-40df-86da-11f0e1e70560', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-04', 1, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 60, 'Yanlışlarını deftere yaz'),
-	('a4957634-4122-4c58-8e2c-b4209b56e8d3', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-05', 2, 'lgs_science', 'lgs_science_electricity', 'study', 0, NULL),
-	('0402a720-be8a-401b-871e-ea66f3874455', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-05', 3, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 30, NULL),
-	('2833d565-8086-4219-912a-cd0df106265e', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-05', 4, 'lgs_science', 'lgs_science_electricity', 'questions', 30, NULL),
-	('0d425ce0-52b5-41a4-bdad-7053d1de3f82', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-06', 5, 'lgs_math', 'lgs_math_data_analysis', 'study', 0, NULL),
-	('a519247e-98bd-4548-8eef-1c188cd11b8e', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-06', 6, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 30, NULL),
-	('ef268779-d392-4e47-b9b1-c16eec142ad8', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-06', 7, 'lgs_math', 'lgs_math_data_analysis', 'questions', 30, NULL),
-	('8198b502-5ffc-40b7-a240-85ee68fd18e6', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-06', 8, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'review', 0, NULL),
-	('c969b4a6-90bd-49cb-bb19-4c256c5c7027', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-07', 9, 'lgs_history', 'lgs_history_kemalism_and_modernization', 'study', 0, NULL),
-	('23bcbbcd-6678-43cc-83c5-a65ff8f63d40', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-07', 10, 'lgs_science', 'lgs_science_electricity', 'questions', 30, NULL),
-	('ccffca54-62e3-4eb6-9f91-9784427ab3d8', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-07', 11, 'lgs_history', 'lgs_history_kemalism_and_modernization', 'questions', 30, NULL),
-	('4c084da4-388a-437f-a063-796f73f05f4d', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-07', 12, 'lgs_science', 'lgs_science_electricity', 'review', 0, NULL),
-	('cde09850-9b57-4410-bac4-00943728bb06', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-08', 13, 'lgs_science', 'lgs_science_pressure', 'study', 0, NULL),
-	('f1fb9be5-9c9f-444f-83c5-548aea59d283', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-08', 14, 'lgs_science', 'lgs_science_electricity', 'questions', 30, 'Yanlışlarını deftere yaz'),
-	('8b3229ff-126f-40b9-b851-c68e65635ae5', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-08', 15, 'lgs_science', 'lgs_science_pressure', 'questions', 30, 'Fasikül 3, s. 42–47'),
-	('ab773b1a-a185-4c8d-a75e-b7bd9b591841', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-08', 16, 'lgs_math', 'lgs_math_data_analysis', 'review', 0, NULL),
-	('2439bfdf-9955-49b1-87df-1666757ff896', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-09', 17, 'lgs_english', 'lgs_english_in_the_kitchen', 'study', 0, NULL),
-	('221e37eb-2789-4d16-b0c5-e778646b09c7', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-09', 18, 'lgs_math', 'lgs_math_data_analysis', 'questions', 30, NULL),
-	('386c3074-769b-4eaf-bc7c-47fd09809c28', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-09', 19, 'lgs_english', 'lgs_english_in_the_kitchen', 'questions', 30, NULL),
-	('ab1e25b9-93fd-434b-aaa0-1e236c79577a', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-09', 20, 'lgs_history', 'lgs_history_kemalism_and_modernization', 'review', 0, NULL),
-	('9649bafc-e007-40f8-8c73-56930e2b0f5e', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-10', 21, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 30, NULL),
-	('92c2b375-2a32-4344-997f-1aa0e391fd28', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-10', 22, 'lgs_math', 'lgs_math_data_analysis', 'questions', 30, NULL),
-	('de4199da-0ade-4429-bf71-35f435c176a2', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-10', 23, 'lgs_science', 'lgs_science_pressure', 'review', 0, NULL),
-	('f27a9e32-aec0-43de-9010-50c2fb28fa24', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '2027-01-10', 24, 'lgs_english', 'lgs_english_in_the_kitchen', 'review', 0, NULL),
-	('a962e6e5-b1e7-4b5d-a684-5b7d0bd6759d', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-04', 0, 'ayt_math', 'ayt_math_exponents_and_radicals', 'study', 0, NULL),
-	('2ac044a4-fe7e-48bd-be2b-5e9c74ed3e82', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-04', 1, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 80, 'Yanlışlarını deftere yaz'),
-	('1f884619-7231-4489-85be-c4ad2eca908f', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-05', 2, 'ayt_math', 'ayt_math_polynomials', 'study', 0, NULL),
-	('f4069219-f239-496c-a213-6fa322f68e79', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-05', 3, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 40, NULL),
-	('bb37ec26-2a0f-49c3-b372-b6fe5f4271ff', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-05', 4, 'ayt_math', 'ayt_math_polynomials', 'questions', 40, NULL),
-	('c29f4904-70b1-4066-bb48-d3e5cd73151f', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-06', 5, 'tyt_math', 'tyt_math_inequalities', 'study', 0, NULL),
-	('2274b2db-78b8-4443-bbcc-11bc5b37ac45', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-06', 6, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 40, NULL),
-	('4ea474aa-ae6d-469e-8399-27bed4cfbd72', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-06', 7, 'tyt_math', 'tyt_math_inequalities', 'questions', 40, NULL),
-	('3c6218d1-465a-4641-85c3-a6c1edd7a4c2', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-06', 8, 'ayt_math', 'ayt_math_exponents_and_radicals', 'review', 0, NULL),
-	('7d9c6f6f-7528-49b7-a3ce-42d5c671c421', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-07', 9, 'tyt_turkish', 'tyt_turkish_phonology', 'study', 0, NULL),
-	('c8b9fc79-b4dd-47ad-b9fb-b1fd7ad9afc7', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-07', 10, 'ayt_math', 'ayt_math_polynomials', 'questions', 40, NULL),
-	('f08d80fc-e251-4ed7-91ce-889dad340dbe', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-07', 11, 'tyt_turkish', 'tyt_turkish_phonology', 'questions', 40, NULL),
-	('2e002865-a510-4ce2-88fd-8bc33d41822b', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-07', 12, 'ayt_math', 'ayt_math_polynomials', 'review', 0, NULL),
-	('dbb7fa06-7bd0-4a4c-9c9a-a764c421a1f0', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-08', 13, 'tyt_math', 'tyt_math_place_value', 'study', 0, NULL),
-	('a0933a43-39ec-48a7-aa85-3923f7f13e60', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-08', 14, 'ayt_math', 'ayt_math_polynomials', 'questions', 40, 'Yanlışlarını deftere yaz'),
-	('2a2a547c-5cf6-4581-acb0-900ada3c3ed9', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-08', 15, 'tyt_math', 'tyt_math_place_value', 'questions', 40, 'Fasikül 3, s. 42–47'),
-	('2edf861b-3fd1-43d7-b40e-b935ece43063', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-08', 16, 'tyt_math', 'tyt_math_inequalities', 'review', 0, NULL),
-	('7813a627-8ade-46cc-bffc-0eb3dfaa7caa', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-09', 17, 'tyt_math', 'tyt_math_divisibility', 'study', 0, NULL),
-	('00e424aa-985d-4917-9ed0-fbcc13d370f1', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-09', 18, 'tyt_math', 'tyt_math_inequalities', 'questions', 40, NULL),
-	('acf3f09e-9acc-4d7b-9796-4ce0761f650a', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-09', 19, 'tyt_math', 'tyt_math_divisibility', 'questions', 40, NULL),
-	('75a68648-d155-4caf-8ff2-9fdd9b8bcced', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-09', 20, 'tyt_turkish', 'tyt_turkish_phonology', 'review', 0, NULL),
-	('54f0e96d-7316-4ed1-8f51-1650d2d7f2e4', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-10', 21, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 40, NULL),
-	('ebe2df0a-710a-4aee-874b-9f4a13b461d9', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-10', 22, 'tyt_math', 'tyt_math_inequalities', 'questions', 40, NULL),
-	('dfbcd9b7-9c61-4584-884f-9e873070ca70', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-10', 23, 'tyt_math', 'tyt_math_place_value', 'review', 0, NULL),
-	('6525973e-af18-4e63-89fd-7eaa2f856b29', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '2027-01-10', 24, 'tyt_math', 'tyt_math_divisibility', 'review', 0, NULL);
+	('efcb858a-7c5a-4366-bf64-038fdcf6bd36', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-04', 0, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'study', 0, NULL),
+	('8cc7e04c-1478-4c68-82c9-d00ba3cb9cbe', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-04', 1, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 60, 'Yanlışlarını deftere yaz'),
+	('dcb1f0c4-372c-4d8a-8dff-1814bce13ef0', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-05', 2, 'lgs_science', 'lgs_science_electricity', 'study', 0, NULL),
+	('6289b364-735f-48b4-b5f0-b4dd0e38dfa7', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-05', 3, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 30, NULL),
+	('b35f8844-fe42-40ac-9433-e76e64493293', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-05', 4, 'lgs_science', 'lgs_science_electricity', 'questions', 30, NULL),
+	('4537de28-98b9-48af-8113-bc784b98ce3d', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-06', 5, 'lgs_math', 'lgs_math_data_analysis', 'study', 0, NULL),
+	('9d1ffc49-7919-49cd-8e65-35c57ba8fad3', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-06', 6, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 30, NULL),
+	('9262e9f3-e17d-4bf6-b436-9052b70c348f', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-06', 7, 'lgs_math', 'lgs_math_data_analysis', 'questions', 30, NULL),
+	('741651c4-a13b-4cfd-8b21-dc8976ade0d1', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-06', 8, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'review', 0, NULL),
+	('ca5dd4f8-af86-4894-8d88-71d63353155f', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-07', 9, 'lgs_history', 'lgs_history_kemalism_and_modernization', 'study', 0, NULL),
+	('401e9fb9-1629-4126-b688-c282bd3c7a16', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-07', 10, 'lgs_science', 'lgs_science_electricity', 'questions', 30, NULL),
+	('10a58939-281f-4b68-8a11-fef9fedb287e', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-07', 11, 'lgs_history', 'lgs_history_kemalism_and_modernization', 'questions', 30, NULL),
+	('8120a11a-cd90-45a8-a19f-2aa404e15ebc', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-07', 12, 'lgs_science', 'lgs_science_electricity', 'review', 0, NULL),
+	('98e78f7b-e568-40ce-8b4a-1d6702299a12', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-08', 13, 'lgs_science', 'lgs_science_pressure', 'study', 0, NULL),
+	('4fe1bd19-c6c9-415b-9228-d65ba17185fc', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-08', 14, 'lgs_science', 'lgs_science_electricity', 'questions', 30, 'Yanlışlarını deftere yaz'),
+	('1ddb8f7e-aad9-49e4-8dd7-790a9d9edb32', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-08', 15, 'lgs_science', 'lgs_science_pressure', 'questions', 30, 'Fasikül 3, s. 42–47'),
+	('9954fc1a-9750-4ea8-b086-22dab2456151', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-08', 16, 'lgs_math', 'lgs_math_data_analysis', 'review', 0, NULL),
+	('8d8c0421-ab58-4589-b1e6-8c4f215e3b7d', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-09', 17, 'lgs_english', 'lgs_english_in_the_kitchen', 'study', 0, NULL),
+	('7f85f50d-faea-49df-ac83-4b77f7129592', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-09', 18, 'lgs_math', 'lgs_math_data_analysis', 'questions', 30, NULL),
+	('d27e5ee5-81bd-4806-b644-a537c95af5ab', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-09', 19, 'lgs_english', 'lgs_english_in_the_kitchen', 'questions', 30, NULL),
+	('b37bf301-71c4-45e0-a787-1dc184b52b5f', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-09', 20, 'lgs_history', 'lgs_history_kemalism_and_modernization', 'review', 0, NULL),
+	('f06c7090-a373-4884-bc59-936227fc6254', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-10', 21, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'questions', 30, NULL),
+	('41d585b9-7c3a-4201-94ac-0e0ecf293028', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-10', 22, 'lgs_math', 'lgs_math_data_analysis', 'questions', 30, NULL),
+	('344a8589-e30c-4c25-a174-ad075768005b', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-10', 23, 'lgs_science', 'lgs_science_pressure', 'review', 0, NULL),
+	('7faad325-777d-4a3d-9bad-cfb63443139e', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '2027-01-10', 24, 'lgs_english', 'lgs_english_in_the_kitchen', 'review', 0, NULL),
+	('4a3a23d2-74ef-4fad-9b21-d59d74bad9df', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-04', 0, 'ayt_math', 'ayt_math_exponents_and_radicals', 'study', 0, NULL),
+	('d19e8110-4a76-4928-88b4-4ed0b9a5e411', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-04', 1, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 80, 'Yanlışlarını deftere yaz'),
+	('af33416e-586c-4d3c-a421-195cf3539a83', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-05', 2, 'ayt_math', 'ayt_math_polynomials', 'study', 0, NULL),
+	('be7cc42d-c6b1-48e7-93cc-25873c3a39cc', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-05', 3, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 40, NULL),
+	('3c669c44-353f-4d44-bcbc-405edb3d4f85', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-05', 4, 'ayt_math', 'ayt_math_polynomials', 'questions', 40, NULL),
+	('9b99483b-b533-459f-a41f-cda242227231', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-06', 5, 'tyt_math', 'tyt_math_inequalities', 'study', 0, NULL),
+	('5e53dde2-1b9c-435d-a8c2-6d8365901c7c', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-06', 6, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 40, NULL),
+	('e9818001-57fa-4ca5-a1ea-0c461ff8fb59', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-06', 7, 'tyt_math', 'tyt_math_inequalities', 'questions', 40, NULL),
+	('95649f1c-b666-4fb4-80d0-5456dc0e0183', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-06', 8, 'ayt_math', 'ayt_math_exponents_and_radicals', 'review', 0, NULL),
+	('b987ac80-1fc8-4b8c-ae37-4d3715bba246', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-07', 9, 'tyt_turkish', 'tyt_turkish_phonology', 'study', 0, NULL),
+	('17fba136-aff5-49a9-ad63-a47f23962924', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-07', 10, 'ayt_math', 'ayt_math_polynomials', 'questions', 40, NULL),
+	('89727b1f-ebe0-459b-b7fe-95f8becbc42a', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-07', 11, 'tyt_turkish', 'tyt_turkish_phonology', 'questions', 40, NULL),
+	('5902f2e3-3824-4574-922a-e0b2bb82a3f8', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-07', 12, 'ayt_math', 'ayt_math_polynomials', 'review', 0, NULL),
+	('4a3fa6dd-2f4e-4ece-af48-c7bae39a8bb7', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-08', 13, 'tyt_math', 'tyt_math_place_value', 'study', 0, NULL),
+	('e4606cc3-5478-48d2-a12f-703b57610424', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-08', 14, 'ayt_math', 'ayt_math_polynomials', 'questions', 40, 'Yanlışlarını deftere yaz'),
+	('aaaf3536-0c5c-47fe-a954-880d398d7870', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-08', 15, 'tyt_math', 'tyt_math_place_value', 'questions', 40, 'Fasikül 3, s. 42–47'),
+	('9e711b54-9f54-487f-942a-8751b3dfe821', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-08', 16, 'tyt_math', 'tyt_math_inequalities', 'review', 0, NULL),
+	('5aedb17c-079b-4f89-9933-b023f0fe6d6e', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-09', 17, 'tyt_math', 'tyt_math_divisibility', 'study', 0, NULL),
+	('b1db6205-26ab-42ff-9a18-910cecc876c8', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-09', 18, 'tyt_math', 'tyt_math_inequalities', 'questions', 40, NULL),
+	('24352702-7493-4ac8-8ba2-d8f02ca09526', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-09', 19, 'tyt_math', 'tyt_math_divisibility', 'questions', 40, NULL),
+	('3cb7d0cb-64e9-471d-84d6-29607464c0dc', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-09', 20, 'tyt_turkish', 'tyt_turkish_phonology', 'review', 0, NULL),
+	('5b653c15-0e63-46ac-b290-efaf8ec74344', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-10', 21, 'ayt_math', 'ayt_math_exponents_and_radicals', 'questions', 40, NULL),
+	('46892c6a-07c4-44d4-bc71-48779999411c', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-10', 22, 'tyt_math', 'tyt_math_inequalities', 'questions', 40, NULL),
+	('0cae5c42-9c96-4b4c-8bc4-8e0876983956', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-10', 23, 'tyt_math', 'tyt_math_place_value', 'review', 0, NULL),
+	('e0c8abd5-af50-4c2b-be27-0bfe7ca6d823', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '2027-01-10', 24, 'tyt_math', 'tyt_math_divisibility', 'review', 0, NULL);
 
 
 --
@@ -3032,49 +3032,49 @@ INSERT INTO public.program_tasks VALUES
 --
 
 INSERT INTO public.questions VALUES
-	('2810bed6-6ce4-46ab-88cc-118e4846d99f', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_factors_and_multiples', '72 sayısının kaç tane pozitif tam sayı çarpanı vardır?', '{8,10,12,14}', 2, '72 sayisinin kac tane pozitif tam sayi carpani vardir 8 10 12 14', '2027-01-07 21:00:00+00'),
-	('615a0a01-bc84-4434-933a-6928b6f4fcea', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_factors_and_multiples', 'Bir iskeleden iki vapur 24 ve 36 dakikada bir kalkıyor. Saat 09.00’da birlikte kalkan vapurlar ilk kez saat kaçta yeniden birlikte kalkar?', '{09.48,10.12,10.24,11.24}', 1, 'bir iskeleden iki vapur 24 ve 36 dakikada bir kalkiyor saat 09 00 da birlikte kalkan vapurlar ilk kez saat kacta yeniden birlikte kalkar 09 48 10 12 10 24 11 24', '2027-01-06 21:00:00+00'),
-	('099c574b-a1de-4753-8373-7ee31c71b027', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_factors_and_multiples', '48 kg mercimek ve 60 kg nohut, birbirine karıştırılmadan ve hiç artmadan eşit kütleli paketlere konacaktır. En az kaç paket gerekir?', '{9,12,18,27}', 0, '48 kg mercimek ve 60 kg nohut birbirine karistirilmadan ve hic artmadan esit kutleli paketlere konacaktir en az kac paket gerekir 9 12 18 27', '2027-01-05 21:00:00+00'),
-	('c5db8e8b-99e4-41d2-8dc2-61ca05277f57', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_factors_and_multiples', 'Aşağıdaki sayı çiftlerinden hangisi aralarında asaldır?', '{"14 ve 21","15 ve 27","22 ve 33","16 ve 45"}', 3, 'asagidaki sayi ciftlerinden hangisi aralarinda asaldir 14 ve 21 15 ve 27 22 ve 33 16 ve 45', '2027-01-04 21:00:00+00'),
-	('9b7aaeca-56af-442c-939d-fd536e70cc24', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_exponents', '2⁵ · 2³ işleminin sonucu aşağıdakilerden hangisine eşittir?', '{2²,2⁸,2¹⁵,4⁸}', 1, '2⁵ 2³ isleminin sonucu asagidakilerden hangisine esittir 2² 2⁸ 2¹⁵ 4⁸', '2027-01-03 21:00:00+00'),
-	('de742e5b-95d0-488b-9689-e000a82c8720', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_exponents', '0,00047 sayısının bilimsel gösterimi aşağıdakilerden hangisidir?', '{"47 · 10⁻⁴","4,7 · 10⁻⁵","4,7 · 10⁻⁴","4,7 · 10⁴"}', 2, '0 00047 sayisinin bilimsel gosterimi asagidakilerden hangisidir 47 10 ⁴ 4 7 10 ⁵ 4 7 10 ⁴ 4 7 10⁴', '2027-01-02 21:00:00+00'),
-	('77234161-1c58-494b-a6f9-989db4ab7b8f', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_exponents', '4⁶ sayısının yarısı aşağıdakilerden hangisidir?', '{2¹¹,4³,2⁵,4⁵}', 0, '4⁶ sayisinin yarisi asagidakilerden hangisidir 2¹¹ 4³ 2⁵ 4⁵', '2027-01-01 21:00:00+00'),
-	('80b10ab1-1255-4678-abc5-761547b92bd3', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_exponents', '(−3)⁻² ifadesinin değeri kaçtır?', '{−9,−1/9,6,1/9}', 3, '3 ² ifadesinin degeri kactir 9 1 9 6 1 9', '2026-12-31 21:00:00+00'),
-	('1525b54a-1b29-49dc-a782-2947530ae340', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_exponents', 'Bir kaptaki bakteri sayısı her saat 3 katına çıkıyor. Başlangıçta 9 bakteri bulunan kapta 4 saat sonra kaç bakteri olur?', '{3⁵,3⁶,3⁷,3⁸}', 1, 'bir kaptaki bakteri sayisi her saat 3 katina cikiyor baslangicta 9 bakteri bulunan kapta 4 saat sonra kac bakteri olur 3⁵ 3⁶ 3⁷ 3⁸', '2026-12-30 21:00:00+00'),
-	('80482498-3858-4f65-b64d-bda7c09bcb96', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_square_roots', 'Alanı 196 m² olan kare biçimindeki bir bahçenin çevresi kaç metredir?', '{28,49,56,64}', 2, 'alani 196 m² olan kare bicimindeki bir bahcenin cevresi kac metredir 28 49 56 64', '2026-12-29 21:00:00+00'),
-	('fe585989-26e6-4aee-bc55-328188a9e14c', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_square_roots', '√75 sayısı hangi iki ardışık doğal sayı arasındadır?', '{"7 ile 8","8 ile 9","9 ile 10","37 ile 38"}', 1, '75 sayisi hangi iki ardisik dogal sayi arasindadir 7 ile 8 8 ile 9 9 ile 10 37 ile 38', '2026-12-28 21:00:00+00'),
-	('333e0afb-03ff-472f-b5bb-92e011ddd3b1', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_square_roots', '√48 + √27 işleminin sonucu kaçtır?', '{7√3,√75,7√6,12√3}', 0, '48 27 isleminin sonucu kactir 7 3 75 7 6 12 3', '2026-12-27 21:00:00+00'),
-	('ae8c1453-d2ee-4470-bf0b-d4d52a11d8a7', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_square_roots', '√18 aşağıdakilerden hangisiyle çarpılırsa sonuç bir doğal sayı olur?', '{√3,√6,√12,√8}', 3, '18 asagidakilerden hangisiyle carpilirsa sonuc bir dogal sayi olur 3 6 12 8', '2026-12-26 21:00:00+00'),
-	('314e833c-4146-4576-a412-1a6dc6419c01', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_square_roots', '√(1,44) − √(0,09) işleminin sonucu kaçtır?', '{"0,09","0,9","1,17","1,35"}', 1, '1 44 0 09 isleminin sonucu kactir 0 09 0 9 1 17 1 35', '2026-12-25 21:00:00+00'),
-	('df30bf71-705a-4164-a5d8-5289d033a98c', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_data_analysis', 'Bir kurstaki 120 öğrencinin 30’u satranç kulübündedir. Tüm öğrencileri gösteren daire grafiğinde bu kulübün merkez açısı kaç derecedir?', '{30,60,90,120}', 2, 'bir kurstaki 120 ogrencinin 30 u satranc kulubundedir tum ogrencileri gosteren daire grafiginde bu kulubun merkez acisi kac derecedir 30 60 90 120', '2026-12-24 21:00:00+00'),
-	('e9d50e29-060a-4352-87b9-899f80e600a8', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_data_analysis', 'Bir şehirde hava sıcaklığının bir hafta içindeki değişimini göstermek için en uygun grafik hangisidir?', '{"Çizgi grafiği","Daire grafiği","Şekil grafiği","Sütun grafiği"}', 0, 'bir sehirde hava sicakliginin bir hafta icindeki degisimini gostermek icin en uygun grafik hangisidir cizgi grafigi daire grafigi sekil grafigi sutun grafigi', '2026-12-23 21:00:00+00'),
-	('74736bfd-a0f7-4c9e-a53e-f1e2a9c892b6', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_data_analysis', 'Bir kitaplıktaki kitapların daire grafiğinde 72 derecelik dilim 40 romanı gösteriyor. Kitaplıkta toplam kaç kitap vardır?', '{144,160,180,200}', 3, 'bir kitapliktaki kitaplarin daire grafiginde 72 derecelik dilim 40 romani gosteriyor kitaplikta toplam kac kitap vardir 144 160 180 200', '2026-12-22 21:00:00+00'),
-	('31048da5-8dba-4307-9457-5b6f0a2fd285', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_probability', 'Hilesiz bir zar atıldığında üst yüze asal sayı gelme olasılığı kaçtır?', '{1/6,1/3,1/2,2/3}', 2, 'hilesiz bir zar atildiginda ust yuze asal sayi gelme olasiligi kactir 1 6 1 3 1 2 2 3', '2026-12-21 21:00:00+00'),
-	('f769e9bc-ae26-4786-b3aa-d717fe014d58', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_probability', 'Bir torbada renkleri dışında özdeş 4 kırmızı, 6 mavi ve 5 sarı bilye vardır. Rastgele çekilen bir bilyenin mavi olmama olasılığı kaçtır?', '{2/5,3/5,1/3,4/15}', 1, 'bir torbada renkleri disinda ozdes 4 kirmizi 6 mavi ve 5 sari bilye vardir rastgele cekilen bir bilyenin mavi olmama olasiligi kactir 2 5 3 5 1 3 4 15', '2026-12-20 21:00:00+00'),
-	('f2b53b7c-39a1-478c-bb37-21c9dfada934', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_probability', 'Yalnızca siyah ve beyaz topların bulunduğu bir kutuda 12 beyaz top vardır. Rastgele çekilen bir topun siyah olma olasılığı 1/4 ise kutuda kaç siyah top vardır?', '{4,3,8,16}', 0, 'yalnizca siyah ve beyaz toplarin bulundugu bir kutuda 12 beyaz top vardir rastgele cekilen bir topun siyah olma olasiligi 1 4 ise kutuda kac siyah top vardir 4 3 8 16', '2026-12-19 21:00:00+00'),
-	('6854fd24-de94-4e8c-8d14-6bdcbd36538c', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 'tyt_math_absolute_value', '|2x − 6| = 10 denklemini sağlayan x değerlerinin toplamı kaçtır?', '{−2,6,8,10,12}', 1, '2x 6 10 denklemini saglayan x degerlerinin toplami kactir 2 6 8 10 12', '2026-11-30 21:00:00+00'),
-	('fb008a6f-5829-405d-9084-25d704884233', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_probability', '1’den 20’ye kadar numaralanmış 20 özdeş karttan biri rastgele seçiliyor. Karttaki sayının tam kare olma olasılığı kaçtır?', '{1/10,3/20,1/4,1/5}', 3, '1 den 20 ye kadar numaralanmis 20 ozdes karttan biri rastgele seciliyor karttaki sayinin tam kare olma olasiligi kactir 1 10 3 20 1 4 1 5', '2026-12-18 21:00:00+00'),
-	('70f96a36-4943-40f8-8145-9c1b8033f2cf', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_algebraic_expressions', '(x + 4)² ifadesi aşağıdakilerden hangisiyle özdeştir?', '{"x² + 16","x² + 4x + 16","x² + 8x + 16","x² + 8x + 8"}', 2, 'x 4 ² ifadesi asagidakilerden hangisiyle ozdestir x² 16 x² 4x 16 x² 8x 16 x² 8x 8', '2026-12-17 21:00:00+00'),
-	('0c998fff-f643-4e34-95de-22496cce8a79', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_algebraic_expressions', 'Aşağıdakilerden hangisi 9a² − 25 ifadesinin çarpanlarından biridir?', '{"3a + 5","9a − 5","a − 5","3a − 25"}', 0, 'asagidakilerden hangisi 9a² 25 ifadesinin carpanlarindan biridir 3a 5 9a 5 a 5 3a 25', '2026-12-16 21:00:00+00'),
-	('7422889f-89b8-46f8-a521-98467535c0e1', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_algebraic_expressions', 'Kenar uzunlukları 3x cm ve (2x − 1) cm olan dikdörtgenin alanı kaç santimetrekaredir?', '{"5x − 1","6x² − 3x","6x² − 1","10x − 2"}', 1, 'kenar uzunluklari 3x cm ve 2x 1 cm olan dikdortgenin alani kac santimetrekaredir 5x 1 6x² 3x 6x² 1 10x 2', '2026-12-15 21:00:00+00'),
-	('b4c03612-59bd-4ac1-b89d-6085f86a990f', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_linear_equations', '3(x − 2) = x + 10 denklemini sağlayan x değeri kaçtır?', '{2,4,6,8}', 3, '3 x 2 x 10 denklemini saglayan x degeri kactir 2 4 6 8', '2026-12-14 21:00:00+00'),
-	('208620d2-6e38-4005-92ff-19dc791a7696', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_linear_equations', 'A(1, 2) ve B(4, 11) noktalarından geçen doğrunun eğimi kaçtır?', '{1/3,3,4,9}', 1, 'a 1 2 ve b 4 11 noktalarindan gecen dogrunun egimi kactir 1 3 3 4 9', '2026-12-13 21:00:00+00'),
-	('1ddc5077-05f4-4f9c-91d0-887b84c32fff', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 'lgs_math_linear_equations', 'İçinde 200 litre su bulunan bir depodan dakikada 8 litre su akıyor. Kaç dakika sonra depoda 80 litre su kalır?', '{10,12,15,25}', 2, 'icinde 200 litre su bulunan bir depodan dakikada 8 litre su akiyor kac dakika sonra depoda 80 litre su kalir 10 12 15 25', '2026-12-12 21:00:00+00'),
-	('30d4a6a2-7f6b-4c6c-87f5-c3540316c149', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 'tyt_math_basic_concepts', 'Ardışık üç tek sayının toplamı 87 olduğuna göre bu sayıların en büyüğü kaçtır?', '{25,27,29,31,33}', 3, 'ardisik uc tek sayinin toplami 87 olduguna gore bu sayilarin en buyugu kactir 25 27 29 31 33', '2026-12-03 21:00:00+00'),
-	('e7f8226e-2625-4576-ad52-b7eb8c676a05', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 'tyt_math_place_value', 'AB ve BA iki basamaklı doğal sayılardır. AB − BA = 45 olduğuna göre A − B kaçtır?', '{3,4,5,6,7}', 2, 'ab ve ba iki basamakli dogal sayilardir ab ba 45 olduguna gore a b kactir 3 4 5 6 7', '2026-12-02 21:00:00+00'),
-	('e229c142-4ce3-4784-b254-c1d3ac0dc27d', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 'tyt_math_divisibility', 'Dört basamaklı 52A4 sayısı 9 ile tam bölünebildiğine göre A rakamı kaçtır?', '{1,2,4,5,7}', 4, 'dort basamakli 52a4 sayisi 9 ile tam bolunebildigine gore a rakami kactir 1 2 4 5 7', '2026-12-01 21:00:00+00'),
-	('e5c31a0b-a409-4292-a45b-8b4313ec7c50', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 'ayt_math_sets', 's(A) = 9, s(B) = 7 ve s(A ∩ B) = 3 olduğuna göre s(A ∪ B) kaçtır?', '{10,13,16,19,21}', 1, 's a 9 s b 7 ve s a b 3 olduguna gore s a b kactir 10 13 16 19 21', '2026-11-29 21:00:00+00'),
-	('d5d9e761-f7f3-47be-9caa-2987ad4cc5a1', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 'ayt_math_functions', 'f(x) = 2x − 3 ve g(x) = x² + 1 olduğuna göre f(g(2)) kaçtır?', '{1,2,5,7,10}', 3, 'f x 2x 3 ve g x x² 1 olduguna gore f g 2 kactir 1 2 5 7 10', '2026-11-28 21:00:00+00'),
-	('e17e98d2-62e3-4a05-b979-7446680dd740', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 'ayt_math_polynomials', 'P(x) = x³ − 2x + 5 polinomunun x − 2 ile bölümünden kalan kaçtır?', '{1,4,5,7,9}', 4, 'p x x³ 2x 5 polinomunun x 2 ile bolumunden kalan kactir 1 4 5 7 9', '2026-11-27 21:00:00+00'),
-	('9b5d9fc9-cd65-4e1d-bcb8-052b2e2ea878', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 'ayt_math_quadratic_equations', 'x² − 6x + m = 0 denkleminin birbirine eşit iki gerçek kökü olduğuna göre m kaçtır?', '{3,6,9,12,36}', 2, 'x² 6x m 0 denkleminin birbirine esit iki gercek koku olduguna gore m kactir 3 6 9 12 36', '2026-11-26 21:00:00+00'),
-	('f10b9a33-1622-41a0-a0a5-13183fe4b055', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_turkish', 'lgs_turkish_word_meaning', '“Soğuk” sözcüğü aşağıdaki cümlelerin hangisinde mecaz anlamda kullanılmıştır?', '{"Yüzünü soğuk suyla yıkadı.","Soğuk tavırları hepimizi kırdı.","Soğuk havalarda atkı takarım.","Dolaptan soğuk bir ayran aldı."}', 1, 'soguk sozcugu asagidaki cumlelerin hangisinde mecaz anlamda kullanilmistir yuzunu soguk suyla yikadi soguk tavirlari hepimizi kirdi soguk havalarda atki takarim dolaptan soguk bir ayran aldi', '2026-12-11 21:00:00+00'),
-	('de1930e0-c33b-49ee-a9ca-704d8e74eb17', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_turkish', 'lgs_turkish_idioms_and_proverbs', 'Aşağıdaki deyimlerden hangisi “çok sevinmek” anlamına gelir?', '{"Etekleri tutuşmak","Küplere binmek","Etekleri zil çalmak","Kulak kabartmak"}', 2, 'asagidaki deyimlerden hangisi cok sevinmek anlamina gelir etekleri tutusmak kuplere binmek etekleri zil calmak kulak kabartmak', '2026-12-10 21:00:00+00'),
-	('f78fac49-2c4d-4d9a-b2c9-3bc39e20b45e', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'Aşağıdaki cümlelerin hangisinde amaç-sonuç ilişkisi vardır?', '{"Ödünç kitap almak için kütüphaneye uğradı.","Kar yağdığı için köy yolu kapandı.","Erken çıkarsan otobüse yetişirsin.","Bu yaz geçen yazdan daha sıcaktı."}', 0, 'asagidaki cumlelerin hangisinde amac sonuc iliskisi vardir odunc kitap almak icin kutuphaneye ugradi kar yagdigi icin koy yolu kapandi erken cikarsan otobuse yetisirsin bu yaz gecen yazdan daha sicakti', '2026-12-09 21:00:00+00'),
-	('e2a50075-c673-4a29-80cd-72463791c331', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_science', 'lgs_science_seasons_and_climate', '21 Aralık tarihinde Türkiye’de aşağıdakilerden hangisi yaşanır?', '{"En uzun gündüz","Gece ve gündüz eşitliği","İlkbaharın başlangıcı","En uzun gece"}', 3, '21 aralik tarihinde turkiye de asagidakilerden hangisi yasanir en uzun gunduz gece ve gunduz esitligi ilkbaharin baslangici en uzun gece', '2026-12-08 21:00:00+00'),
-	('86a57ce8-e1c7-4ad2-a72a-9dcbc9feb36c', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_science', 'lgs_science_dna_and_genetic_code', 'Toplam 1000 nükleotitten oluşan sağlıklı bir DNA molekülünde 200 adenin nükleotidi vardır. Bu molekülde kaç guanin nükleotidi bulunur?', '{200,300,400,600}', 1, 'toplam 1000 nukleotitten olusan saglikli bir dna molekulunde 200 adenin nukleotidi vardir bu molekulde kac guanin nukleotidi bulunur 200 300 400 600', '2026-12-07 21:00:00+00'),
-	('b49f270b-dbb4-4e48-99d4-8a588a3c8190', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_science', 'lgs_science_pressure', 'Durgun bir sıvının kabın tabanına uyguladığı basınç aşağıdakilerden hangisine bağlı değildir?', '{"Sıvının derinliğine","Sıvının yoğunluğuna","Kabın yapıldığı maddeye","Yer çekimi ivmesine"}', 2, 'durgun bir sivinin kabin tabanina uyguladigi basinc asagidakilerden hangisine bagli degildir sivinin derinligine sivinin yogunluguna kabin yapildigi maddeye yer cekimi ivmesine', '2026-12-06 21:00:00+00'),
-	('3e69f8ab-143d-4600-ba4e-4af9361b86e1', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_history', 'lgs_history_national_awakening', '“Milletin bağımsızlığını yine milletin azim ve kararı kurtaracaktır.” kararı ilk kez hangi belgede yer almıştır?', '{"Havza Genelgesi","Amasya Genelgesi",Misakımillî,"Teşkilatıesasiye Kanunu"}', 1, 'milletin bagimsizligini yine milletin azim ve karari kurtaracaktir karari ilk kez hangi belgede yer almistir havza genelgesi amasya genelgesi misakimilli teskilatiesasiye kanunu', '2026-12-05 21:00:00+00'),
-	('98e712d6-9458-44dd-b5f3-879c88ac8967', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_history', 'lgs_history_war_of_independence', 'Mustafa Kemal’e “Gazi” unvanı ve mareşal rütbesi hangi muharebenin hemen ardından verilmiştir?', '{"Birinci İnönü","İkinci İnönü",Sakarya,Dumlupınar}', 2, 'mustafa kemal e gazi unvani ve maresal rutbesi hangi muharebenin hemen ardindan verilmistir birinci inonu ikinci inonu sakarya dumlupinar', '2026-12-04 21:00:00+00');
+	('d22ca52a-fd6a-49a8-850f-14ac96a7c53f', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_factors_and_multiples', '72 sayısının kaç tane pozitif tam sayı çarpanı vardır?', '{8,10,12,14}', 2, '72 sayisinin kac tane pozitif tam sayi carpani vardir 8 10 12 14', '2027-01-07 21:00:00+00'),
+	('e4b82995-9779-41be-805c-c2ebf37a8265', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_factors_and_multiples', 'Bir iskeleden iki vapur 24 ve 36 dakikada bir kalkıyor. Saat 09.00’da birlikte kalkan vapurlar ilk kez saat kaçta yeniden birlikte kalkar?', '{09.48,10.12,10.24,11.24}', 1, 'bir iskeleden iki vapur 24 ve 36 dakikada bir kalkiyor saat 09 00 da birlikte kalkan vapurlar ilk kez saat kacta yeniden birlikte kalkar 09 48 10 12 10 24 11 24', '2027-01-06 21:00:00+00'),
+	('1263fb91-666e-41c7-8276-795957aef278', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_factors_and_multiples', '48 kg mercimek ve 60 kg nohut, birbirine karıştırılmadan ve hiç artmadan eşit kütleli paketlere konacaktır. En az kaç paket gerekir?', '{9,12,18,27}', 0, '48 kg mercimek ve 60 kg nohut birbirine karistirilmadan ve hic artmadan esit kutleli paketlere konacaktir en az kac paket gerekir 9 12 18 27', '2027-01-05 21:00:00+00'),
+	('603ab501-ff87-4c3b-9d7f-300875a57212', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_factors_and_multiples', 'Aşağıdaki sayı çiftlerinden hangisi aralarında asaldır?', '{"14 ve 21","15 ve 27","22 ve 33","16 ve 45"}', 3, 'asagidaki sayi ciftlerinden hangisi aralarinda asaldir 14 ve 21 15 ve 27 22 ve 33 16 ve 45', '2027-01-04 21:00:00+00'),
+	('e3501e61-d656-439b-958a-a4cde3389c71', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_exponents', '2⁵ · 2³ işleminin sonucu aşağıdakilerden hangisine eşittir?', '{2²,2⁸,2¹⁵,4⁸}', 1, '2⁵ 2³ isleminin sonucu asagidakilerden hangisine esittir 2² 2⁸ 2¹⁵ 4⁸', '2027-01-03 21:00:00+00'),
+	('0638ee96-525d-4403-83ce-18e4842e9da6', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_exponents', '0,00047 sayısının bilimsel gösterimi aşağıdakilerden hangisidir?', '{"47 · 10⁻⁴","4,7 · 10⁻⁵","4,7 · 10⁻⁴","4,7 · 10⁴"}', 2, '0 00047 sayisinin bilimsel gosterimi asagidakilerden hangisidir 47 10 ⁴ 4 7 10 ⁵ 4 7 10 ⁴ 4 7 10⁴', '2027-01-02 21:00:00+00'),
+	('b9bc2323-3426-487f-9061-b9f9429d2e27', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_exponents', '4⁶ sayısının yarısı aşağıdakilerden hangisidir?', '{2¹¹,4³,2⁵,4⁵}', 0, '4⁶ sayisinin yarisi asagidakilerden hangisidir 2¹¹ 4³ 2⁵ 4⁵', '2027-01-01 21:00:00+00'),
+	('6bdcd36f-a00d-4ad4-82fa-57eae1953e23', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_exponents', '(−3)⁻² ifadesinin değeri kaçtır?', '{−9,−1/9,6,1/9}', 3, '3 ² ifadesinin degeri kactir 9 1 9 6 1 9', '2026-12-31 21:00:00+00'),
+	('d8920423-3f97-4ed8-a273-e2f2c806571c', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_exponents', 'Bir kaptaki bakteri sayısı her saat 3 katına çıkıyor. Başlangıçta 9 bakteri bulunan kapta 4 saat sonra kaç bakteri olur?', '{3⁵,3⁶,3⁷,3⁸}', 1, 'bir kaptaki bakteri sayisi her saat 3 katina cikiyor baslangicta 9 bakteri bulunan kapta 4 saat sonra kac bakteri olur 3⁵ 3⁶ 3⁷ 3⁸', '2026-12-30 21:00:00+00'),
+	('7c233e12-83b4-4705-85e9-18f84edcd387', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_square_roots', 'Alanı 196 m² olan kare biçimindeki bir bahçenin çevresi kaç metredir?', '{28,49,56,64}', 2, 'alani 196 m² olan kare bicimindeki bir bahcenin cevresi kac metredir 28 49 56 64', '2026-12-29 21:00:00+00'),
+	('0ae285c0-e68a-483f-9539-8a4670d5f0b7', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_square_roots', '√75 sayısı hangi iki ardışık doğal sayı arasındadır?', '{"7 ile 8","8 ile 9","9 ile 10","37 ile 38"}', 1, '75 sayisi hangi iki ardisik dogal sayi arasindadir 7 ile 8 8 ile 9 9 ile 10 37 ile 38', '2026-12-28 21:00:00+00'),
+	('3b4f0332-21a5-4eb4-ac54-5db5dacc1dc8', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_square_roots', '√48 + √27 işleminin sonucu kaçtır?', '{7√3,√75,7√6,12√3}', 0, '48 27 isleminin sonucu kactir 7 3 75 7 6 12 3', '2026-12-27 21:00:00+00'),
+	('5b06bb8e-38bf-4d59-9bd2-1279f9012935', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_square_roots', '√18 aşağıdakilerden hangisiyle çarpılırsa sonuç bir doğal sayı olur?', '{√3,√6,√12,√8}', 3, '18 asagidakilerden hangisiyle carpilirsa sonuc bir dogal sayi olur 3 6 12 8', '2026-12-26 21:00:00+00'),
+	('d598dee2-9c86-48b6-9e23-1e1bcfddc8b6', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_square_roots', '√(1,44) − √(0,09) işleminin sonucu kaçtır?', '{"0,09","0,9","1,17","1,35"}', 1, '1 44 0 09 isleminin sonucu kactir 0 09 0 9 1 17 1 35', '2026-12-25 21:00:00+00'),
+	('8be451bc-cde3-4b64-a2f6-3e4b6a954100', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_data_analysis', 'Bir kurstaki 120 öğrencinin 30’u satranç kulübündedir. Tüm öğrencileri gösteren daire grafiğinde bu kulübün merkez açısı kaç derecedir?', '{30,60,90,120}', 2, 'bir kurstaki 120 ogrencinin 30 u satranc kulubundedir tum ogrencileri gosteren daire grafiginde bu kulubun merkez acisi kac derecedir 30 60 90 120', '2026-12-24 21:00:00+00'),
+	('4911c0ab-cbb6-4cf8-a624-36f0fc132e23', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_data_analysis', 'Bir şehirde hava sıcaklığının bir hafta içindeki değişimini göstermek için en uygun grafik hangisidir?', '{"Çizgi grafiği","Daire grafiği","Şekil grafiği","Sütun grafiği"}', 0, 'bir sehirde hava sicakliginin bir hafta icindeki degisimini gostermek icin en uygun grafik hangisidir cizgi grafigi daire grafigi sekil grafigi sutun grafigi', '2026-12-23 21:00:00+00'),
+	('cd3a5a1f-4488-482a-91c1-9dac6f1e7857', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_data_analysis', 'Bir kitaplıktaki kitapların daire grafiğinde 72 derecelik dilim 40 romanı gösteriyor. Kitaplıkta toplam kaç kitap vardır?', '{144,160,180,200}', 3, 'bir kitapliktaki kitaplarin daire grafiginde 72 derecelik dilim 40 romani gosteriyor kitaplikta toplam kac kitap vardir 144 160 180 200', '2026-12-22 21:00:00+00'),
+	('bc252aa2-296a-44b5-817e-e6e05bb895af', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_probability', 'Hilesiz bir zar atıldığında üst yüze asal sayı gelme olasılığı kaçtır?', '{1/6,1/3,1/2,2/3}', 2, 'hilesiz bir zar atildiginda ust yuze asal sayi gelme olasiligi kactir 1 6 1 3 1 2 2 3', '2026-12-21 21:00:00+00'),
+	('ed909e6c-ed92-4f4d-9158-774c031b5aaf', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_probability', 'Bir torbada renkleri dışında özdeş 4 kırmızı, 6 mavi ve 5 sarı bilye vardır. Rastgele çekilen bir bilyenin mavi olmama olasılığı kaçtır?', '{2/5,3/5,1/3,4/15}', 1, 'bir torbada renkleri disinda ozdes 4 kirmizi 6 mavi ve 5 sari bilye vardir rastgele cekilen bir bilyenin mavi olmama olasiligi kactir 2 5 3 5 1 3 4 15', '2026-12-20 21:00:00+00'),
+	('f7e04a16-2d90-45a3-b3b1-c8cc539328a3', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_probability', 'Yalnızca siyah ve beyaz topların bulunduğu bir kutuda 12 beyaz top vardır. Rastgele çekilen bir topun siyah olma olasılığı 1/4 ise kutuda kaç siyah top vardır?', '{4,3,8,16}', 0, 'yalnizca siyah ve beyaz toplarin bulundugu bir kutuda 12 beyaz top vardir rastgele cekilen bir topun siyah olma olasiligi 1 4 ise kutuda kac siyah top vardir 4 3 8 16', '2026-12-19 21:00:00+00'),
+	('c89ebc8b-82c2-43db-964f-3d828e3173d1', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 'tyt_math_absolute_value', '|2x − 6| = 10 denklemini sağlayan x değerlerinin toplamı kaçtır?', '{−2,6,8,10,12}', 1, '2x 6 10 denklemini saglayan x degerlerinin toplami kactir 2 6 8 10 12', '2026-11-30 21:00:00+00'),
+	('1e390cd4-aba5-49ac-a55d-2a3fc8fb3839', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_probability', '1’den 20’ye kadar numaralanmış 20 özdeş karttan biri rastgele seçiliyor. Karttaki sayının tam kare olma olasılığı kaçtır?', '{1/10,3/20,1/4,1/5}', 3, '1 den 20 ye kadar numaralanmis 20 ozdes karttan biri rastgele seciliyor karttaki sayinin tam kare olma olasiligi kactir 1 10 3 20 1 4 1 5', '2026-12-18 21:00:00+00'),
+	('f50ccb4c-0d8c-4af1-915c-09119f87bb86', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_algebraic_expressions', '(x + 4)² ifadesi aşağıdakilerden hangisiyle özdeştir?', '{"x² + 16","x² + 4x + 16","x² + 8x + 16","x² + 8x + 8"}', 2, 'x 4 ² ifadesi asagidakilerden hangisiyle ozdestir x² 16 x² 4x 16 x² 8x 16 x² 8x 8', '2026-12-17 21:00:00+00'),
+	('b3bf639a-40e3-47a6-afac-d1be86f0a585', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_algebraic_expressions', 'Aşağıdakilerden hangisi 9a² − 25 ifadesinin çarpanlarından biridir?', '{"3a + 5","9a − 5","a − 5","3a − 25"}', 0, 'asagidakilerden hangisi 9a² 25 ifadesinin carpanlarindan biridir 3a 5 9a 5 a 5 3a 25', '2026-12-16 21:00:00+00'),
+	('02c8d606-3762-41a4-937e-d79077eb0674', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_algebraic_expressions', 'Kenar uzunlukları 3x cm ve (2x − 1) cm olan dikdörtgenin alanı kaç santimetrekaredir?', '{"5x − 1","6x² − 3x","6x² − 1","10x − 2"}', 1, 'kenar uzunluklari 3x cm ve 2x 1 cm olan dikdortgenin alani kac santimetrekaredir 5x 1 6x² 3x 6x² 1 10x 2', '2026-12-15 21:00:00+00'),
+	('bf4aa943-1b18-4641-ac4f-97a60b68a403', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_linear_equations', '3(x − 2) = x + 10 denklemini sağlayan x değeri kaçtır?', '{2,4,6,8}', 3, '3 x 2 x 10 denklemini saglayan x degeri kactir 2 4 6 8', '2026-12-14 21:00:00+00'),
+	('b8754a06-2acc-4e47-9aa6-312ffff4d7cb', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_linear_equations', 'A(1, 2) ve B(4, 11) noktalarından geçen doğrunun eğimi kaçtır?', '{1/3,3,4,9}', 1, 'a 1 2 ve b 4 11 noktalarindan gecen dogrunun egimi kactir 1 3 3 4 9', '2026-12-13 21:00:00+00'),
+	('44824f5b-6953-462e-a8d5-17f1927d0591', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 'lgs_math_linear_equations', 'İçinde 200 litre su bulunan bir depodan dakikada 8 litre su akıyor. Kaç dakika sonra depoda 80 litre su kalır?', '{10,12,15,25}', 2, 'icinde 200 litre su bulunan bir depodan dakikada 8 litre su akiyor kac dakika sonra depoda 80 litre su kalir 10 12 15 25', '2026-12-12 21:00:00+00'),
+	('05ab2c85-e8b0-417c-9a30-ee5985a4be4a', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 'tyt_math_basic_concepts', 'Ardışık üç tek sayının toplamı 87 olduğuna göre bu sayıların en büyüğü kaçtır?', '{25,27,29,31,33}', 3, 'ardisik uc tek sayinin toplami 87 olduguna gore bu sayilarin en buyugu kactir 25 27 29 31 33', '2026-12-03 21:00:00+00'),
+	('fd34cd4f-5d30-4586-ae44-62f488ea7be3', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 'tyt_math_place_value', 'AB ve BA iki basamaklı doğal sayılardır. AB − BA = 45 olduğuna göre A − B kaçtır?', '{3,4,5,6,7}', 2, 'ab ve ba iki basamakli dogal sayilardir ab ba 45 olduguna gore a b kactir 3 4 5 6 7', '2026-12-02 21:00:00+00'),
+	('c2e9dadb-bab0-4c05-96ae-2ad0868017ba', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 'tyt_math_divisibility', 'Dört basamaklı 52A4 sayısı 9 ile tam bölünebildiğine göre A rakamı kaçtır?', '{1,2,4,5,7}', 4, 'dort basamakli 52a4 sayisi 9 ile tam bolunebildigine gore a rakami kactir 1 2 4 5 7', '2026-12-01 21:00:00+00'),
+	('50e90330-b83e-4c2c-8789-561f82a5f365', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 'ayt_math_sets', 's(A) = 9, s(B) = 7 ve s(A ∩ B) = 3 olduğuna göre s(A ∪ B) kaçtır?', '{10,13,16,19,21}', 1, 's a 9 s b 7 ve s a b 3 olduguna gore s a b kactir 10 13 16 19 21', '2026-11-29 21:00:00+00'),
+	('c0092d77-8cf8-4103-b1bb-28342829ab72', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 'ayt_math_functions', 'f(x) = 2x − 3 ve g(x) = x² + 1 olduğuna göre f(g(2)) kaçtır?', '{1,2,5,7,10}', 3, 'f x 2x 3 ve g x x² 1 olduguna gore f g 2 kactir 1 2 5 7 10', '2026-11-28 21:00:00+00'),
+	('74ecd03d-7614-4785-9f13-940f312ef707', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 'ayt_math_polynomials', 'P(x) = x³ − 2x + 5 polinomunun x − 2 ile bölümünden kalan kaçtır?', '{1,4,5,7,9}', 4, 'p x x³ 2x 5 polinomunun x 2 ile bolumunden kalan kactir 1 4 5 7 9', '2026-11-27 21:00:00+00'),
+	('6ac5d0f6-7049-4103-aeec-032331447ebf', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 'ayt_math_quadratic_equations', 'x² − 6x + m = 0 denkleminin birbirine eşit iki gerçek kökü olduğuna göre m kaçtır?', '{3,6,9,12,36}', 2, 'x² 6x m 0 denkleminin birbirine esit iki gercek koku olduguna gore m kactir 3 6 9 12 36', '2026-11-26 21:00:00+00'),
+	('637612d8-0421-41b7-9e68-adebabc41210', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_turkish', 'lgs_turkish_word_meaning', '“Soğuk” sözcüğü aşağıdaki cümlelerin hangisinde mecaz anlamda kullanılmıştır?', '{"Yüzünü soğuk suyla yıkadı.","Soğuk tavırları hepimizi kırdı.","Soğuk havalarda atkı takarım.","Dolaptan soğuk bir ayran aldı."}', 1, 'soguk sozcugu asagidaki cumlelerin hangisinde mecaz anlamda kullanilmistir yuzunu soguk suyla yikadi soguk tavirlari hepimizi kirdi soguk havalarda atki takarim dolaptan soguk bir ayran aldi', '2026-12-11 21:00:00+00'),
+	('b3333657-3900-4e11-9b45-a68953ef9c63', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_turkish', 'lgs_turkish_idioms_and_proverbs', 'Aşağıdaki deyimlerden hangisi “çok sevinmek” anlamına gelir?', '{"Etekleri tutuşmak","Küplere binmek","Etekleri zil çalmak","Kulak kabartmak"}', 2, 'asagidaki deyimlerden hangisi cok sevinmek anlamina gelir etekleri tutusmak kuplere binmek etekleri zil calmak kulak kabartmak', '2026-12-10 21:00:00+00'),
+	('e13b8be3-b7e3-47c4-a07e-52a03cd14316', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_turkish', 'lgs_turkish_sentence_meaning', 'Aşağıdaki cümlelerin hangisinde amaç-sonuç ilişkisi vardır?', '{"Ödünç kitap almak için kütüphaneye uğradı.","Kar yağdığı için köy yolu kapandı.","Erken çıkarsan otobüse yetişirsin.","Bu yaz geçen yazdan daha sıcaktı."}', 0, 'asagidaki cumlelerin hangisinde amac sonuc iliskisi vardir odunc kitap almak icin kutuphaneye ugradi kar yagdigi icin koy yolu kapandi erken cikarsan otobuse yetisirsin bu yaz gecen yazdan daha sicakti', '2026-12-09 21:00:00+00'),
+	('ba7e5ceb-a8a1-4997-8cf7-2a46b139e226', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_science', 'lgs_science_seasons_and_climate', '21 Aralık tarihinde Türkiye’de aşağıdakilerden hangisi yaşanır?', '{"En uzun gündüz","Gece ve gündüz eşitliği","İlkbaharın başlangıcı","En uzun gece"}', 3, '21 aralik tarihinde turkiye de asagidakilerden hangisi yasanir en uzun gunduz gece ve gunduz esitligi ilkbaharin baslangici en uzun gece', '2026-12-08 21:00:00+00'),
+	('d863ad79-5550-4529-8e44-c9044f4a9184', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_science', 'lgs_science_dna_and_genetic_code', 'Toplam 1000 nükleotitten oluşan sağlıklı bir DNA molekülünde 200 adenin nükleotidi vardır. Bu molekülde kaç guanin nükleotidi bulunur?', '{200,300,400,600}', 1, 'toplam 1000 nukleotitten olusan saglikli bir dna molekulunde 200 adenin nukleotidi vardir bu molekulde kac guanin nukleotidi bulunur 200 300 400 600', '2026-12-07 21:00:00+00'),
+	('4562cdff-978d-4fc5-aa9f-05e6c9b0ad55', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_science', 'lgs_science_pressure', 'Durgun bir sıvının kabın tabanına uyguladığı basınç aşağıdakilerden hangisine bağlı değildir?', '{"Sıvının derinliğine","Sıvının yoğunluğuna","Kabın yapıldığı maddeye","Yer çekimi ivmesine"}', 2, 'durgun bir sivinin kabin tabanina uyguladigi basinc asagidakilerden hangisine bagli degildir sivinin derinligine sivinin yogunluguna kabin yapildigi maddeye yer cekimi ivmesine', '2026-12-06 21:00:00+00'),
+	('391cc65a-78ed-4045-8caf-c91e227d7331', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_history', 'lgs_history_national_awakening', '“Milletin bağımsızlığını yine milletin azim ve kararı kurtaracaktır.” kararı ilk kez hangi belgede yer almıştır?', '{"Havza Genelgesi","Amasya Genelgesi",Misakımillî,"Teşkilatıesasiye Kanunu"}', 1, 'milletin bagimsizligini yine milletin azim ve karari kurtaracaktir karari ilk kez hangi belgede yer almistir havza genelgesi amasya genelgesi misakimilli teskilatiesasiye kanunu', '2026-12-05 21:00:00+00'),
+	('b84fdea1-ce6a-4001-9dde-0bec06d9c956', '5eed0000-0000-4000-8000-000000000001', NULL, 'lgs_history', 'lgs_history_war_of_independence', 'Mustafa Kemal’e “Gazi” unvanı ve mareşal rütbesi hangi muharebenin hemen ardından verilmiştir?', '{"Birinci İnönü","İkinci İnönü",Sakarya,Dumlupınar}', 2, 'mustafa kemal e gazi unvani ve maresal rutbesi hangi muharebenin hemen ardindan verilmistir birinci inonu ikinci inonu sakarya dumlupinar', '2026-12-04 21:00:00+00');
 
 
 --
@@ -3082,14 +3082,14 @@ INSERT INTO public.questions VALUES
 --
 
 INSERT INTO public.quiz_assignees VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'fe69bfda-2a54-44a2-99ab-243c0bcd9479', '934eab2e-a3fb-416a-93f0-d562b74d30df'),
-	('5eed0000-0000-4000-8000-000000000001', 'b75462f4-a951-4c97-b4c0-59d7444f1f3b', '934eab2e-a3fb-416a-93f0-d562b74d30df'),
-	('5eed0000-0000-4000-8000-000000000001', '730ff93a-b9d4-494f-bd66-f70283af34b9', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f'),
-	('5eed0000-0000-4000-8000-000000000001', '677225f0-0cb7-4460-aaf3-056f23de59c3', '934eab2e-a3fb-416a-93f0-d562b74d30df'),
-	('5eed0000-0000-4000-8000-000000000001', '59f302a3-9f89-44fb-bc64-45280d51c6f7', '934eab2e-a3fb-416a-93f0-d562b74d30df'),
-	('5eed0000-0000-4000-8000-000000000001', 'fd3bbe12-a93e-41b6-818f-59a769d8d093', '934eab2e-a3fb-416a-93f0-d562b74d30df'),
-	('5eed0000-0000-4000-8000-000000000001', 'f2bd86d2-6233-4033-886d-e8180168bf4e', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f'),
-	('5eed0000-0000-4000-8000-000000000001', 'd5dd2c46-f1f8-432a-bd6f-27136f169821', '934eab2e-a3fb-416a-93f0-d562b74d30df');
+	('5eed0000-0000-4000-8000-000000000001', '9f8331a0-1a47-448d-bfa2-c63477fa4abc', 'a8af73ce-8256-455a-ae55-5fae536b4a3a'),
+	('5eed0000-0000-4000-8000-000000000001', 'bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', 'a8af73ce-8256-455a-ae55-5fae536b4a3a'),
+	('5eed0000-0000-4000-8000-000000000001', 'fb1972c7-e99a-416a-912a-f335343aaa5a', '08a86984-7516-435d-a02b-0972697b1758'),
+	('5eed0000-0000-4000-8000-000000000001', 'a6ef555e-6945-4918-9509-f316975bfa3d', 'a8af73ce-8256-455a-ae55-5fae536b4a3a'),
+	('5eed0000-0000-4000-8000-000000000001', 'a7a428e8-584e-4502-827b-f87ac2c3b634', 'a8af73ce-8256-455a-ae55-5fae536b4a3a'),
+	('5eed0000-0000-4000-8000-000000000001', '92d44ef1-05b2-4646-9584-bd577131469d', 'a8af73ce-8256-455a-ae55-5fae536b4a3a'),
+	('5eed0000-0000-4000-8000-000000000001', 'd4acc9a3-b4d9-4553-b37f-1c8943a24afe', '08a86984-7516-435d-a02b-0972697b1758'),
+	('5eed0000-0000-4000-8000-000000000001', 'd7f50058-97e2-46a1-8ff4-315c8ea871d2', 'a8af73ce-8256-455a-ae55-5fae536b4a3a');
 
 
 --
@@ -3097,10 +3097,10 @@ INSERT INTO public.quiz_assignees VALUES
 --
 
 INSERT INTO public.quiz_attempts VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'fe69bfda-2a54-44a2-99ab-243c0bcd9479', '934eab2e-a3fb-416a-93f0-d562b74d30df', '{2,1,1,3}', 3, 75.00, '2026-12-19 16:30:00+00'),
-	('5eed0000-0000-4000-8000-000000000001', '730ff93a-b9d4-494f-bd66-f70283af34b9', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '{3,2,4,NULL}', 3, 75.00, '2026-12-30 16:30:00+00'),
-	('5eed0000-0000-4000-8000-000000000001', '677225f0-0cb7-4460-aaf3-056f23de59c3', '934eab2e-a3fb-416a-93f0-d562b74d30df', '{1,2,1,3,1}', 4, 80.00, '2027-01-02 16:30:00+00'),
-	('5eed0000-0000-4000-8000-000000000001', '59f302a3-9f89-44fb-bc64-45280d51c6f7', '934eab2e-a3fb-416a-93f0-d562b74d30df', '{2,1,1,3}', 3, 75.00, '2027-01-06 16:30:00+00');
+	('5eed0000-0000-4000-8000-000000000001', '9f8331a0-1a47-448d-bfa2-c63477fa4abc', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '{2,1,1,3}', 3, 75.00, '2026-12-19 16:30:00+00'),
+	('5eed0000-0000-4000-8000-000000000001', 'fb1972c7-e99a-416a-912a-f335343aaa5a', '08a86984-7516-435d-a02b-0972697b1758', '{3,2,4,NULL}', 3, 75.00, '2026-12-30 16:30:00+00'),
+	('5eed0000-0000-4000-8000-000000000001', 'a6ef555e-6945-4918-9509-f316975bfa3d', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '{1,2,1,3,1}', 4, 80.00, '2027-01-02 16:30:00+00'),
+	('5eed0000-0000-4000-8000-000000000001', 'a7a428e8-584e-4502-827b-f87ac2c3b634', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '{2,1,1,3}', 3, 75.00, '2027-01-06 16:30:00+00');
 
 
 --
@@ -3108,41 +3108,41 @@ INSERT INTO public.quiz_attempts VALUES
 --
 
 INSERT INTO public.quiz_correct_answers VALUES
-	('fe69bfda-2a54-44a2-99ab-243c0bcd9479', 0, 2),
-	('fe69bfda-2a54-44a2-99ab-243c0bcd9479', 1, 1),
-	('fe69bfda-2a54-44a2-99ab-243c0bcd9479', 2, 0),
-	('fe69bfda-2a54-44a2-99ab-243c0bcd9479', 3, 3),
-	('b75462f4-a951-4c97-b4c0-59d7444f1f3b', 0, 2),
-	('b75462f4-a951-4c97-b4c0-59d7444f1f3b', 1, 0),
-	('b75462f4-a951-4c97-b4c0-59d7444f1f3b', 2, 3),
-	('730ff93a-b9d4-494f-bd66-f70283af34b9', 0, 3),
-	('730ff93a-b9d4-494f-bd66-f70283af34b9', 1, 2),
-	('730ff93a-b9d4-494f-bd66-f70283af34b9', 2, 4),
-	('730ff93a-b9d4-494f-bd66-f70283af34b9', 3, 1),
-	('677225f0-0cb7-4460-aaf3-056f23de59c3', 0, 1),
-	('677225f0-0cb7-4460-aaf3-056f23de59c3', 1, 2),
-	('677225f0-0cb7-4460-aaf3-056f23de59c3', 2, 0),
-	('677225f0-0cb7-4460-aaf3-056f23de59c3', 3, 3),
-	('677225f0-0cb7-4460-aaf3-056f23de59c3', 4, 1),
-	('59f302a3-9f89-44fb-bc64-45280d51c6f7', 0, 2),
-	('59f302a3-9f89-44fb-bc64-45280d51c6f7', 1, 1),
-	('59f302a3-9f89-44fb-bc64-45280d51c6f7', 2, 0),
-	('59f302a3-9f89-44fb-bc64-45280d51c6f7', 3, 3),
-	('fd3bbe12-a93e-41b6-818f-59a769d8d093', 0, 2),
-	('fd3bbe12-a93e-41b6-818f-59a769d8d093', 1, 1),
-	('fd3bbe12-a93e-41b6-818f-59a769d8d093', 2, 0),
-	('fd3bbe12-a93e-41b6-818f-59a769d8d093', 3, 3),
-	('fd3bbe12-a93e-41b6-818f-59a769d8d093', 4, 1),
-	('f2bd86d2-6233-4033-886d-e8180168bf4e', 0, 1),
-	('f2bd86d2-6233-4033-886d-e8180168bf4e', 1, 3),
-	('f2bd86d2-6233-4033-886d-e8180168bf4e', 2, 4),
-	('f2bd86d2-6233-4033-886d-e8180168bf4e', 3, 2),
-	('d5dd2c46-f1f8-432a-bd6f-27136f169821', 0, 2),
-	('d5dd2c46-f1f8-432a-bd6f-27136f169821', 1, 0),
-	('d5dd2c46-f1f8-432a-bd6f-27136f169821', 2, 1),
-	('d5dd2c46-f1f8-432a-bd6f-27136f169821', 3, 3),
-	('d5dd2c46-f1f8-432a-bd6f-27136f169821', 4, 1),
-	('d5dd2c46-f1f8-432a-bd6f-27136f169821', 5, 2);
+	('9f8331a0-1a47-448d-bfa2-c63477fa4abc', 0, 2),
+	('9f8331a0-1a47-448d-bfa2-c63477fa4abc', 1, 1),
+	('9f8331a0-1a47-448d-bfa2-c63477fa4abc', 2, 0),
+	('9f8331a0-1a47-448d-bfa2-c63477fa4abc', 3, 3),
+	('bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', 0, 2),
+	('bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', 1, 0),
+	('bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', 2, 3),
+	('fb1972c7-e99a-416a-912a-f335343aaa5a', 0, 3),
+	('fb1972c7-e99a-416a-912a-f335343aaa5a', 1, 2),
+	('fb1972c7-e99a-416a-912a-f335343aaa5a', 2, 4),
+	('fb1972c7-e99a-416a-912a-f335343aaa5a', 3, 1),
+	('a6ef555e-6945-4918-9509-f316975bfa3d', 0, 1),
+	('a6ef555e-6945-4918-9509-f316975bfa3d', 1, 2),
+	('a6ef555e-6945-4918-9509-f316975bfa3d', 2, 0),
+	('a6ef555e-6945-4918-9509-f316975bfa3d', 3, 3),
+	('a6ef555e-6945-4918-9509-f316975bfa3d', 4, 1),
+	('a7a428e8-584e-4502-827b-f87ac2c3b634', 0, 2),
+	('a7a428e8-584e-4502-827b-f87ac2c3b634', 1, 1),
+	('a7a428e8-584e-4502-827b-f87ac2c3b634', 2, 0),
+	('a7a428e8-584e-4502-827b-f87ac2c3b634', 3, 3),
+	('92d44ef1-05b2-4646-9584-bd577131469d', 0, 2),
+	('92d44ef1-05b2-4646-9584-bd577131469d', 1, 1),
+	('92d44ef1-05b2-4646-9584-bd577131469d', 2, 0),
+	('92d44ef1-05b2-4646-9584-bd577131469d', 3, 3),
+	('92d44ef1-05b2-4646-9584-bd577131469d', 4, 1),
+	('d4acc9a3-b4d9-4553-b37f-1c8943a24afe', 0, 1),
+	('d4acc9a3-b4d9-4553-b37f-1c8943a24afe', 1, 3),
+	('d4acc9a3-b4d9-4553-b37f-1c8943a24afe', 2, 4),
+	('d4acc9a3-b4d9-4553-b37f-1c8943a24afe', 3, 2),
+	('d7f50058-97e2-46a1-8ff4-315c8ea871d2', 0, 2),
+	('d7f50058-97e2-46a1-8ff4-315c8ea871d2', 1, 0),
+	('d7f50058-97e2-46a1-8ff4-315c8ea871d2', 2, 1),
+	('d7f50058-97e2-46a1-8ff4-315c8ea871d2', 3, 3),
+	('d7f50058-97e2-46a1-8ff4-315c8ea871d2', 4, 1),
+	('d7f50058-97e2-46a1-8ff4-315c8ea871d2', 5, 2);
 
 
 --
@@ -3150,41 +3150,41 @@ INSERT INTO public.quiz_correct_answers VALUES
 --
 
 INSERT INTO public.quiz_questions VALUES
-	('5eed0000-0000-4000-8000-000000000001', 'fe69bfda-2a54-44a2-99ab-243c0bcd9479', 0, '2810bed6-6ce4-46ab-88cc-118e4846d99f', 'lgs_math', '72 sayısının kaç tane pozitif tam sayı çarpanı vardır?', '{8,10,12,14}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fe69bfda-2a54-44a2-99ab-243c0bcd9479', 1, '615a0a01-bc84-4434-933a-6928b6f4fcea', 'lgs_math', 'Bir iskeleden iki vapur 24 ve 36 dakikada bir kalkıyor. Saat 09.00’da birlikte kalkan vapurlar ilk kez saat kaçta yeniden birlikte kalkar?', '{09.48,10.12,10.24,11.24}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fe69bfda-2a54-44a2-99ab-243c0bcd9479', 2, '099c574b-a1de-4753-8373-7ee31c71b027', 'lgs_math', '48 kg mercimek ve 60 kg nohut, birbirine karıştırılmadan ve hiç artmadan eşit kütleli paketlere konacaktır. En az kaç paket gerekir?', '{9,12,18,27}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fe69bfda-2a54-44a2-99ab-243c0bcd9479', 3, 'c5db8e8b-99e4-41d2-8dc2-61ca05277f57', 'lgs_math', 'Aşağıdaki sayı çiftlerinden hangisi aralarında asaldır?', '{"14 ve 21","15 ve 27","22 ve 33","16 ve 45"}'),
-	('5eed0000-0000-4000-8000-000000000001', 'b75462f4-a951-4c97-b4c0-59d7444f1f3b', 0, 'df30bf71-705a-4164-a5d8-5289d033a98c', 'lgs_math', 'Bir kurstaki 120 öğrencinin 30’u satranç kulübündedir. Tüm öğrencileri gösteren daire grafiğinde bu kulübün merkez açısı kaç derecedir?', '{30,60,90,120}'),
-	('5eed0000-0000-4000-8000-000000000001', 'b75462f4-a951-4c97-b4c0-59d7444f1f3b', 1, 'e9d50e29-060a-4352-87b9-899f80e600a8', 'lgs_math', 'Bir şehirde hava sıcaklığının bir hafta içindeki değişimini göstermek için en uygun grafik hangisidir?', '{"Çizgi grafiği","Daire grafiği","Şekil grafiği","Sütun grafiği"}'),
-	('5eed0000-0000-4000-8000-000000000001', 'b75462f4-a951-4c97-b4c0-59d7444f1f3b', 2, '74736bfd-a0f7-4c9e-a53e-f1e2a9c892b6', 'lgs_math', 'Bir kitaplıktaki kitapların daire grafiğinde 72 derecelik dilim 40 romanı gösteriyor. Kitaplıkta toplam kaç kitap vardır?', '{144,160,180,200}'),
-	('5eed0000-0000-4000-8000-000000000001', '730ff93a-b9d4-494f-bd66-f70283af34b9', 0, '30d4a6a2-7f6b-4c6c-87f5-c3540316c149', 'tyt_math', 'Ardışık üç tek sayının toplamı 87 olduğuna göre bu sayıların en büyüğü kaçtır?', '{25,27,29,31,33}'),
-	('5eed0000-0000-4000-8000-000000000001', '730ff93a-b9d4-494f-bd66-f70283af34b9', 1, 'e7f8226e-2625-4576-ad52-b7eb8c676a05', 'tyt_math', 'AB ve BA iki basamaklı doğal sayılardır. AB − BA = 45 olduğuna göre A − B kaçtır?', '{3,4,5,6,7}'),
-	('5eed0000-0000-4000-8000-000000000001', '730ff93a-b9d4-494f-bd66-f70283af34b9', 2, 'e229c142-4ce3-4784-b254-c1d3ac0dc27d', 'tyt_math', 'Dört basamaklı 52A4 sayısı 9 ile tam bölünebildiğine göre A rakamı kaçtır?', '{1,2,4,5,7}'),
-	('5eed0000-0000-4000-8000-000000000001', '730ff93a-b9d4-494f-bd66-f70283af34b9', 3, '6854fd24-de94-4e8c-8d14-6bdcbd36538c', 'tyt_math', '|2x − 6| = 10 denklemini sağlayan x değerlerinin toplamı kaçtır?', '{−2,6,8,10,12}'),
-	('5eed0000-0000-4000-8000-000000000001', '677225f0-0cb7-4460-aaf3-056f23de59c3', 0, '9b7aaeca-56af-442c-939d-fd536e70cc24', 'lgs_math', '2⁵ · 2³ işleminin sonucu aşağıdakilerden hangisine eşittir?', '{2²,2⁸,2¹⁵,4⁸}'),
-	('5eed0000-0000-4000-8000-000000000001', '677225f0-0cb7-4460-aaf3-056f23de59c3', 1, 'de742e5b-95d0-488b-9689-e000a82c8720', 'lgs_math', '0,00047 sayısının bilimsel gösterimi aşağıdakilerden hangisidir?', '{"47 · 10⁻⁴","4,7 · 10⁻⁵","4,7 · 10⁻⁴","4,7 · 10⁴"}'),
-	('5eed0000-0000-4000-8000-000000000001', '677225f0-0cb7-4460-aaf3-056f23de59c3', 2, '77234161-1c58-494b-a6f9-989db4ab7b8f', 'lgs_math', '4⁶ sayısının yarısı aşağıdakilerden hangisidir?', '{2¹¹,4³,2⁵,4⁵}'),
-	('5eed0000-0000-4000-8000-000000000001', '677225f0-0cb7-4460-aaf3-056f23de59c3', 3, '80b10ab1-1255-4678-abc5-761547b92bd3', 'lgs_math', '(−3)⁻² ifadesinin değeri kaçtır?', '{−9,−1/9,6,1/9}'),
-	('5eed0000-0000-4000-8000-000000000001', '677225f0-0cb7-4460-aaf3-056f23de59c3', 4, '1525b54a-1b29-49dc-a782-2947530ae340', 'lgs_math', 'Bir kaptaki bakteri sayısı her saat 3 katına çıkıyor. Başlangıçta 9 bakteri bulunan kapta 4 saat sonra kaç bakteri olur?', '{3⁵,3⁶,3⁷,3⁸}'),
-	('5eed0000-0000-4000-8000-000000000001', '59f302a3-9f89-44fb-bc64-45280d51c6f7', 0, '31048da5-8dba-4307-9457-5b6f0a2fd285', 'lgs_math', 'Hilesiz bir zar atıldığında üst yüze asal sayı gelme olasılığı kaçtır?', '{1/6,1/3,1/2,2/3}'),
-	('5eed0000-0000-4000-8000-000000000001', '59f302a3-9f89-44fb-bc64-45280d51c6f7', 1, 'f769e9bc-ae26-4786-b3aa-d717fe014d58', 'lgs_math', 'Bir torbada renkleri dışında özdeş 4 kırmızı, 6 mavi ve 5 sarı bilye vardır. Rastgele çekilen bir bilyenin mavi olmama olasılığı kaçtır?', '{2/5,3/5,1/3,4/15}'),
-	('5eed0000-0000-4000-8000-000000000001', '59f302a3-9f89-44fb-bc64-45280d51c6f7', 2, 'f2b53b7c-39a1-478c-bb37-21c9dfada934', 'lgs_math', 'Yalnızca siyah ve beyaz topların bulunduğu bir kutuda 12 beyaz top vardır. Rastgele çekilen bir topun siyah olma olasılığı 1/4 ise kutuda kaç siyah top vardır?', '{4,3,8,16}'),
-	('5eed0000-0000-4000-8000-000000000001', '59f302a3-9f89-44fb-bc64-45280d51c6f7', 3, 'fb008a6f-5829-405d-9084-25d704884233', 'lgs_math', '1’den 20’ye kadar numaralanmış 20 özdeş karttan biri rastgele seçiliyor. Karttaki sayının tam kare olma olasılığı kaçtır?', '{1/10,3/20,1/4,1/5}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fd3bbe12-a93e-41b6-818f-59a769d8d093', 0, '80482498-3858-4f65-b64d-bda7c09bcb96', 'lgs_math', 'Alanı 196 m² olan kare biçimindeki bir bahçenin çevresi kaç metredir?', '{28,49,56,64}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fd3bbe12-a93e-41b6-818f-59a769d8d093', 1, 'fe585989-26e6-4aee-bc55-328188a9e14c', 'lgs_math', '√75 sayısı hangi iki ardışık doğal sayı arasındadır?', '{"7 ile 8","8 ile 9","9 ile 10","37 ile 38"}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fd3bbe12-a93e-41b6-818f-59a769d8d093', 2, '333e0afb-03ff-472f-b5bb-92e011ddd3b1', 'lgs_math', '√48 + √27 işleminin sonucu kaçtır?', '{7√3,√75,7√6,12√3}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fd3bbe12-a93e-41b6-818f-59a769d8d093', 3, 'ae8c1453-d2ee-4470-bf0b-d4d52a11d8a7', 'lgs_math', '√18 aşağıdakilerden hangisiyle çarpılırsa sonuç bir doğal sayı olur?', '{√3,√6,√12,√8}'),
-	('5eed0000-0000-4000-8000-000000000001', 'fd3bbe12-a93e-41b6-818f-59a769d8d093', 4, '314e833c-4146-4576-a412-1a6dc6419c01', 'lgs_math', '√(1,44) − √(0,09) işleminin sonucu kaçtır?', '{"0,09","0,9","1,17","1,35"}'),
-	('5eed0000-0000-4000-8000-000000000001', 'f2bd86d2-6233-4033-886d-e8180168bf4e', 0, 'e5c31a0b-a409-4292-a45b-8b4313ec7c50', 'ayt_math', 's(A) = 9, s(B) = 7 ve s(A ∩ B) = 3 olduğuna göre s(A ∪ B) kaçtır?', '{10,13,16,19,21}'),
-	('5eed0000-0000-4000-8000-000000000001', 'f2bd86d2-6233-4033-886d-e8180168bf4e', 1, 'd5d9e761-f7f3-47be-9caa-2987ad4cc5a1', 'ayt_math', 'f(x) = 2x − 3 ve g(x) = x² + 1 olduğuna göre f(g(2)) kaçtır?', '{1,2,5,7,10}'),
-	('5eed0000-0000-4000-8000-000000000001', 'f2bd86d2-6233-4033-886d-e8180168bf4e', 2, 'e17e98d2-62e3-4a05-b979-7446680dd740', 'ayt_math', 'P(x) = x³ − 2x + 5 polinomunun x − 2 ile bölümünden kalan kaçtır?', '{1,4,5,7,9}'),
-	('5eed0000-0000-4000-8000-000000000001', 'f2bd86d2-6233-4033-886d-e8180168bf4e', 3, '9b5d9fc9-cd65-4e1d-bcb8-052b2e2ea878', 'ayt_math', 'x² − 6x + m = 0 denkleminin birbirine eşit iki gerçek kökü olduğuna göre m kaçtır?', '{3,6,9,12,36}'),
-	('5eed0000-0000-4000-8000-000000000001', 'd5dd2c46-f1f8-432a-bd6f-27136f169821', 0, '70f96a36-4943-40f8-8145-9c1b8033f2cf', 'lgs_math', '(x + 4)² ifadesi aşağıdakilerden hangisiyle özdeştir?', '{"x² + 16","x² + 4x + 16","x² + 8x + 16","x² + 8x + 8"}'),
-	('5eed0000-0000-4000-8000-000000000001', 'd5dd2c46-f1f8-432a-bd6f-27136f169821', 1, '0c998fff-f643-4e34-95de-22496cce8a79', 'lgs_math', 'Aşağıdakilerden hangisi 9a² − 25 ifadesinin çarpanlarından biridir?', '{"3a + 5","9a − 5","a − 5","3a − 25"}'),
-	('5eed0000-0000-4000-8000-000000000001', 'd5dd2c46-f1f8-432a-bd6f-27136f169821', 2, '7422889f-89b8-46f8-a521-98467535c0e1', 'lgs_math', 'Kenar uzunlukları 3x cm ve (2x − 1) cm olan dikdörtgenin alanı kaç santimetrekaredir?', '{"5x − 1","6x² − 3x","6x² − 1","10x − 2"}'),
-	('5eed0000-0000-4000-8000-000000000001', 'd5dd2c46-f1f8-432a-bd6f-27136f169821', 3, 'b4c03612-59bd-4ac1-b89d-6085f86a990f', 'lgs_math', '3(x − 2) = x + 10 denklemini sağlayan x değeri kaçtır?', '{2,4,6,8}'),
-	('5eed0000-0000-4000-8000-000000000001', 'd5dd2c46-f1f8-432a-bd6f-27136f169821', 4, '208620d2-6e38-4005-92ff-19dc791a7696', 'lgs_math', 'A(1, 2) ve B(4, 11) noktalarından geçen doğrunun eğimi kaçtır?', '{1/3,3,4,9}'),
-	('5eed0000-0000-4000-8000-000000000001', 'd5dd2c46-f1f8-432a-bd6f-27136f169821', 5, '1ddc5077-05f4-4f9c-91d0-887b84c32fff', 'lgs_math', 'İçinde 200 litre su bulunan bir depodan dakikada 8 litre su akıyor. Kaç dakika sonra depoda 80 litre su kalır?', '{10,12,15,25}');
+	('5eed0000-0000-4000-8000-000000000001', '9f8331a0-1a47-448d-bfa2-c63477fa4abc', 0, 'd22ca52a-fd6a-49a8-850f-14ac96a7c53f', 'lgs_math', '72 sayısının kaç tane pozitif tam sayı çarpanı vardır?', '{8,10,12,14}'),
+	('5eed0000-0000-4000-8000-000000000001', '9f8331a0-1a47-448d-bfa2-c63477fa4abc', 1, 'e4b82995-9779-41be-805c-c2ebf37a8265', 'lgs_math', 'Bir iskeleden iki vapur 24 ve 36 dakikada bir kalkıyor. Saat 09.00’da birlikte kalkan vapurlar ilk kez saat kaçta yeniden birlikte kalkar?', '{09.48,10.12,10.24,11.24}'),
+	('5eed0000-0000-4000-8000-000000000001', '9f8331a0-1a47-448d-bfa2-c63477fa4abc', 2, '1263fb91-666e-41c7-8276-795957aef278', 'lgs_math', '48 kg mercimek ve 60 kg nohut, birbirine karıştırılmadan ve hiç artmadan eşit kütleli paketlere konacaktır. En az kaç paket gerekir?', '{9,12,18,27}'),
+	('5eed0000-0000-4000-8000-000000000001', '9f8331a0-1a47-448d-bfa2-c63477fa4abc', 3, '603ab501-ff87-4c3b-9d7f-300875a57212', 'lgs_math', 'Aşağıdaki sayı çiftlerinden hangisi aralarında asaldır?', '{"14 ve 21","15 ve 27","22 ve 33","16 ve 45"}'),
+	('5eed0000-0000-4000-8000-000000000001', 'bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', 0, '8be451bc-cde3-4b64-a2f6-3e4b6a954100', 'lgs_math', 'Bir kurstaki 120 öğrencinin 30’u satranç kulübündedir. Tüm öğrencileri gösteren daire grafiğinde bu kulübün merkez açısı kaç derecedir?', '{30,60,90,120}'),
+	('5eed0000-0000-4000-8000-000000000001', 'bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', 1, '4911c0ab-cbb6-4cf8-a624-36f0fc132e23', 'lgs_math', 'Bir şehirde hava sıcaklığının bir hafta içindeki değişimini göstermek için en uygun grafik hangisidir?', '{"Çizgi grafiği","Daire grafiği","Şekil grafiği","Sütun grafiği"}'),
+	('5eed0000-0000-4000-8000-000000000001', 'bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', 2, 'cd3a5a1f-4488-482a-91c1-9dac6f1e7857', 'lgs_math', 'Bir kitaplıktaki kitapların daire grafiğinde 72 derecelik dilim 40 romanı gösteriyor. Kitaplıkta toplam kaç kitap vardır?', '{144,160,180,200}'),
+	('5eed0000-0000-4000-8000-000000000001', 'fb1972c7-e99a-416a-912a-f335343aaa5a', 0, '05ab2c85-e8b0-417c-9a30-ee5985a4be4a', 'tyt_math', 'Ardışık üç tek sayının toplamı 87 olduğuna göre bu sayıların en büyüğü kaçtır?', '{25,27,29,31,33}'),
+	('5eed0000-0000-4000-8000-000000000001', 'fb1972c7-e99a-416a-912a-f335343aaa5a', 1, 'fd34cd4f-5d30-4586-ae44-62f488ea7be3', 'tyt_math', 'AB ve BA iki basamaklı doğal sayılardır. AB − BA = 45 olduğuna göre A − B kaçtır?', '{3,4,5,6,7}'),
+	('5eed0000-0000-4000-8000-000000000001', 'fb1972c7-e99a-416a-912a-f335343aaa5a', 2, 'c2e9dadb-bab0-4c05-96ae-2ad0868017ba', 'tyt_math', 'Dört basamaklı 52A4 sayısı 9 ile tam bölünebildiğine göre A rakamı kaçtır?', '{1,2,4,5,7}'),
+	('5eed0000-0000-4000-8000-000000000001', 'fb1972c7-e99a-416a-912a-f335343aaa5a', 3, 'c89ebc8b-82c2-43db-964f-3d828e3173d1', 'tyt_math', '|2x − 6| = 10 denklemini sağlayan x değerlerinin toplamı kaçtır?', '{−2,6,8,10,12}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a6ef555e-6945-4918-9509-f316975bfa3d', 0, 'e3501e61-d656-439b-958a-a4cde3389c71', 'lgs_math', '2⁵ · 2³ işleminin sonucu aşağıdakilerden hangisine eşittir?', '{2²,2⁸,2¹⁵,4⁸}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a6ef555e-6945-4918-9509-f316975bfa3d', 1, '0638ee96-525d-4403-83ce-18e4842e9da6', 'lgs_math', '0,00047 sayısının bilimsel gösterimi aşağıdakilerden hangisidir?', '{"47 · 10⁻⁴","4,7 · 10⁻⁵","4,7 · 10⁻⁴","4,7 · 10⁴"}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a6ef555e-6945-4918-9509-f316975bfa3d', 2, 'b9bc2323-3426-487f-9061-b9f9429d2e27', 'lgs_math', '4⁶ sayısının yarısı aşağıdakilerden hangisidir?', '{2¹¹,4³,2⁵,4⁵}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a6ef555e-6945-4918-9509-f316975bfa3d', 3, '6bdcd36f-a00d-4ad4-82fa-57eae1953e23', 'lgs_math', '(−3)⁻² ifadesinin değeri kaçtır?', '{−9,−1/9,6,1/9}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a6ef555e-6945-4918-9509-f316975bfa3d', 4, 'd8920423-3f97-4ed8-a273-e2f2c806571c', 'lgs_math', 'Bir kaptaki bakteri sayısı her saat 3 katına çıkıyor. Başlangıçta 9 bakteri bulunan kapta 4 saat sonra kaç bakteri olur?', '{3⁵,3⁶,3⁷,3⁸}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a7a428e8-584e-4502-827b-f87ac2c3b634', 0, 'bc252aa2-296a-44b5-817e-e6e05bb895af', 'lgs_math', 'Hilesiz bir zar atıldığında üst yüze asal sayı gelme olasılığı kaçtır?', '{1/6,1/3,1/2,2/3}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a7a428e8-584e-4502-827b-f87ac2c3b634', 1, 'ed909e6c-ed92-4f4d-9158-774c031b5aaf', 'lgs_math', 'Bir torbada renkleri dışında özdeş 4 kırmızı, 6 mavi ve 5 sarı bilye vardır. Rastgele çekilen bir bilyenin mavi olmama olasılığı kaçtır?', '{2/5,3/5,1/3,4/15}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a7a428e8-584e-4502-827b-f87ac2c3b634', 2, 'f7e04a16-2d90-45a3-b3b1-c8cc539328a3', 'lgs_math', 'Yalnızca siyah ve beyaz topların bulunduğu bir kutuda 12 beyaz top vardır. Rastgele çekilen bir topun siyah olma olasılığı 1/4 ise kutuda kaç siyah top vardır?', '{4,3,8,16}'),
+	('5eed0000-0000-4000-8000-000000000001', 'a7a428e8-584e-4502-827b-f87ac2c3b634', 3, '1e390cd4-aba5-49ac-a55d-2a3fc8fb3839', 'lgs_math', '1’den 20’ye kadar numaralanmış 20 özdeş karttan biri rastgele seçiliyor. Karttaki sayının tam kare olma olasılığı kaçtır?', '{1/10,3/20,1/4,1/5}'),
+	('5eed0000-0000-4000-8000-000000000001', '92d44ef1-05b2-4646-9584-bd577131469d', 0, '7c233e12-83b4-4705-85e9-18f84edcd387', 'lgs_math', 'Alanı 196 m² olan kare biçimindeki bir bahçenin çevresi kaç metredir?', '{28,49,56,64}'),
+	('5eed0000-0000-4000-8000-000000000001', '92d44ef1-05b2-4646-9584-bd577131469d', 1, '0ae285c0-e68a-483f-9539-8a4670d5f0b7', 'lgs_math', '√75 sayısı hangi iki ardışık doğal sayı arasındadır?', '{"7 ile 8","8 ile 9","9 ile 10","37 ile 38"}'),
+	('5eed0000-0000-4000-8000-000000000001', '92d44ef1-05b2-4646-9584-bd577131469d', 2, '3b4f0332-21a5-4eb4-ac54-5db5dacc1dc8', 'lgs_math', '√48 + √27 işleminin sonucu kaçtır?', '{7√3,√75,7√6,12√3}'),
+	('5eed0000-0000-4000-8000-000000000001', '92d44ef1-05b2-4646-9584-bd577131469d', 3, '5b06bb8e-38bf-4d59-9bd2-1279f9012935', 'lgs_math', '√18 aşağıdakilerden hangisiyle çarpılırsa sonuç bir doğal sayı olur?', '{√3,√6,√12,√8}'),
+	('5eed0000-0000-4000-8000-000000000001', '92d44ef1-05b2-4646-9584-bd577131469d', 4, 'd598dee2-9c86-48b6-9e23-1e1bcfddc8b6', 'lgs_math', '√(1,44) − √(0,09) işleminin sonucu kaçtır?', '{"0,09","0,9","1,17","1,35"}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd4acc9a3-b4d9-4553-b37f-1c8943a24afe', 0, '50e90330-b83e-4c2c-8789-561f82a5f365', 'ayt_math', 's(A) = 9, s(B) = 7 ve s(A ∩ B) = 3 olduğuna göre s(A ∪ B) kaçtır?', '{10,13,16,19,21}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd4acc9a3-b4d9-4553-b37f-1c8943a24afe', 1, 'c0092d77-8cf8-4103-b1bb-28342829ab72', 'ayt_math', 'f(x) = 2x − 3 ve g(x) = x² + 1 olduğuna göre f(g(2)) kaçtır?', '{1,2,5,7,10}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd4acc9a3-b4d9-4553-b37f-1c8943a24afe', 2, '74ecd03d-7614-4785-9f13-940f312ef707', 'ayt_math', 'P(x) = x³ − 2x + 5 polinomunun x − 2 ile bölümünden kalan kaçtır?', '{1,4,5,7,9}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd4acc9a3-b4d9-4553-b37f-1c8943a24afe', 3, '6ac5d0f6-7049-4103-aeec-032331447ebf', 'ayt_math', 'x² − 6x + m = 0 denkleminin birbirine eşit iki gerçek kökü olduğuna göre m kaçtır?', '{3,6,9,12,36}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd7f50058-97e2-46a1-8ff4-315c8ea871d2', 0, 'f50ccb4c-0d8c-4af1-915c-09119f87bb86', 'lgs_math', '(x + 4)² ifadesi aşağıdakilerden hangisiyle özdeştir?', '{"x² + 16","x² + 4x + 16","x² + 8x + 16","x² + 8x + 8"}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd7f50058-97e2-46a1-8ff4-315c8ea871d2', 1, 'b3bf639a-40e3-47a6-afac-d1be86f0a585', 'lgs_math', 'Aşağıdakilerden hangisi 9a² − 25 ifadesinin çarpanlarından biridir?', '{"3a + 5","9a − 5","a − 5","3a − 25"}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd7f50058-97e2-46a1-8ff4-315c8ea871d2', 2, '02c8d606-3762-41a4-937e-d79077eb0674', 'lgs_math', 'Kenar uzunlukları 3x cm ve (2x − 1) cm olan dikdörtgenin alanı kaç santimetrekaredir?', '{"5x − 1","6x² − 3x","6x² − 1","10x − 2"}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd7f50058-97e2-46a1-8ff4-315c8ea871d2', 3, 'bf4aa943-1b18-4641-ac4f-97a60b68a403', 'lgs_math', '3(x − 2) = x + 10 denklemini sağlayan x değeri kaçtır?', '{2,4,6,8}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd7f50058-97e2-46a1-8ff4-315c8ea871d2', 4, 'b8754a06-2acc-4e47-9aa6-312ffff4d7cb', 'lgs_math', 'A(1, 2) ve B(4, 11) noktalarından geçen doğrunun eğimi kaçtır?', '{1/3,3,4,9}'),
+	('5eed0000-0000-4000-8000-000000000001', 'd7f50058-97e2-46a1-8ff4-315c8ea871d2', 5, '44824f5b-6953-462e-a8d5-17f1927d0591', 'lgs_math', 'İçinde 200 litre su bulunan bir depodan dakikada 8 litre su akıyor. Kaç dakika sonra depoda 80 litre su kalır?', '{10,12,15,25}');
 
 
 --
@@ -3192,14 +3192,14 @@ INSERT INTO public.quiz_questions VALUES
 --
 
 INSERT INTO public.quizzes VALUES
-	('fe69bfda-2a54-44a2-99ab-243c0bcd9479', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'Çarpanlar ve Katlar Tarama Testi', 'lgs_math', 4, '2026-12-19 13:00:00+00', '2026-12-22 18:00:00+00', true),
-	('b75462f4-a951-4c97-b4c0-59d7444f1f3b', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'Veri Analizi Mini Test', 'lgs_math', 3, '2026-12-26 13:00:00+00', '2026-12-28 18:00:00+00', true),
-	('730ff93a-b9d4-494f-bd66-f70283af34b9', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'TYT Sayılar Tarama Testi', 'tyt_math', 4, '2026-12-30 13:00:00+00', '2027-01-03 18:00:00+00', true),
-	('677225f0-0cb7-4460-aaf3-056f23de59c3', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'Üslü İfadeler Tekrar Testi', 'lgs_math', 5, '2027-01-02 13:00:00+00', '2027-01-05 18:00:00+00', true),
-	('59f302a3-9f89-44fb-bc64-45280d51c6f7', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'Olasılık Mini Test', 'lgs_math', 4, '2027-01-06 13:00:00+00', '2027-01-09 18:00:00+00', true),
-	('fd3bbe12-a93e-41b6-818f-59a769d8d093', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'Kareköklü İfadeler Tekrar Testi', 'lgs_math', 5, '2027-01-07 13:00:00+00', '2027-01-10 18:00:00+00', true),
-	('f2bd86d2-6233-4033-886d-e8180168bf4e', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'AYT Matematik Isınma Testi', 'ayt_math', 4, '2027-01-07 13:00:00+00', '2027-01-12 18:00:00+00', true),
-	('d5dd2c46-f1f8-432a-bd6f-27136f169821', '5eed0000-0000-4000-8000-000000000001', '47515441-b155-43ea-9d1b-78ef5441da53', 'Cebirsel İfadeler ve Denklemler', 'lgs_math', 6, '2027-01-11 13:00:00+00', '2027-01-14 18:00:00+00', false);
+	('9f8331a0-1a47-448d-bfa2-c63477fa4abc', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'Çarpanlar ve Katlar Tarama Testi', 'lgs_math', 4, '2026-12-19 13:00:00+00', '2026-12-22 18:00:00+00', true),
+	('bb8b39c0-dd34-4287-b62c-7fe82d8c0bd5', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'Veri Analizi Mini Test', 'lgs_math', 3, '2026-12-26 13:00:00+00', '2026-12-28 18:00:00+00', true),
+	('fb1972c7-e99a-416a-912a-f335343aaa5a', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'TYT Sayılar Tarama Testi', 'tyt_math', 4, '2026-12-30 13:00:00+00', '2027-01-03 18:00:00+00', true),
+	('a6ef555e-6945-4918-9509-f316975bfa3d', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'Üslü İfadeler Tekrar Testi', 'lgs_math', 5, '2027-01-02 13:00:00+00', '2027-01-05 18:00:00+00', true),
+	('a7a428e8-584e-4502-827b-f87ac2c3b634', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'Olasılık Mini Test', 'lgs_math', 4, '2027-01-06 13:00:00+00', '2027-01-09 18:00:00+00', true),
+	('92d44ef1-05b2-4646-9584-bd577131469d', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'Kareköklü İfadeler Tekrar Testi', 'lgs_math', 5, '2027-01-07 13:00:00+00', '2027-01-10 18:00:00+00', true),
+	('d4acc9a3-b4d9-4553-b37f-1c8943a24afe', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'AYT Matematik Isınma Testi', 'ayt_math', 4, '2027-01-07 13:00:00+00', '2027-01-12 18:00:00+00', true),
+	('d7f50058-97e2-46a1-8ff4-315c8ea871d2', '5eed0000-0000-4000-8000-000000000001', '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'Cebirsel İfadeler ve Denklemler', 'lgs_math', 6, '2027-01-11 13:00:00+00', '2027-01-14 18:00:00+00', false);
 
 
 --
@@ -3207,7 +3207,7 @@ INSERT INTO public.quizzes VALUES
 --
 
 INSERT INTO public.refresh_tokens VALUES
-	('5tnEL-ivfbU02SxkaKMDkl8IKmAzLxBHX2ain9A7jdA', 'd11c0246-55b1-4340-8333-62e3d778833d', NULL);
+	('2Rp8PY125nu1jjRnRW20foimzda_LcH18BJoNJC3sLE', '6c960858-298f-40b4-aa6b-d6cb24b569f9', NULL);
 
 
 --
@@ -3215,48 +3215,48 @@ INSERT INTO public.refresh_tokens VALUES
 --
 
 INSERT INTO public.report_card_grades VALUES
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Türkçe', 97.00, 0),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Matematik', 85.00, 1),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Fen Bilimleri', 94.00, 2),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'İngilizce', 81.00, 3),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'İnkılap Tarihi', 88.00, 4),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Din Kültürü', 84.00, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Edebiyat', 88.00, 0),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Matematik', 89.00, 1),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Fizik', 96.00, 2),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Kimya', 89.00, 3),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Biyoloji', 92.00, 4),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Tarih', 88.00, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'Coğrafya', 92.00, 6),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671', 'İngilizce', 94.00, 7),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Türkçe', 86.00, 0),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Matematik', 97.00, 1),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Fen Bilimleri', 90.00, 2),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'İngilizce', 98.00, 3),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'İnkılap Tarihi', 95.00, 4),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Din Kültürü', 87.00, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Edebiyat', 98.00, 0),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Matematik', 89.00, 1),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Fizik', 92.00, 2),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Kimya', 88.00, 3),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Biyoloji', 84.00, 4),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Tarih', 96.00, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'Coğrafya', 95.00, 6),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5', 'İngilizce', 92.00, 7),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Türkçe', 95.00, 0),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Matematik', 93.00, 1),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Fen Bilimleri', 98.00, 2),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'İngilizce', 80.00, 3),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'İnkılap Tarihi', 93.00, 4),
-	('5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Din Kültürü', 93.00, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Edebiyat', 83.00, 0),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Matematik', 97.00, 1),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Fizik', 97.00, 2),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Kimya', 93.00, 3),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Biyoloji', 81.00, 4),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Tarih', 97.00, 5),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'Coğrafya', 88.00, 6),
-	('5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272', 'İngilizce', 97.00, 7);
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Türkçe', 97.00, 0),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Matematik', 85.00, 1),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Fen Bilimleri', 94.00, 2),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'İngilizce', 81.00, 3),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'İnkılap Tarihi', 88.00, 4),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Din Kültürü', 84.00, 5),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Edebiyat', 88.00, 0),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Matematik', 89.00, 1),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Fizik', 96.00, 2),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Kimya', 89.00, 3),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Biyoloji', 92.00, 4),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Tarih', 88.00, 5),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'Coğrafya', 92.00, 6),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c', 'İngilizce', 94.00, 7),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Türkçe', 86.00, 0),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Matematik', 97.00, 1),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Fen Bilimleri', 90.00, 2),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'İngilizce', 98.00, 3),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'İnkılap Tarihi', 95.00, 4),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Din Kültürü', 87.00, 5),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Edebiyat', 98.00, 0),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Matematik', 89.00, 1),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Fizik', 92.00, 2),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Kimya', 88.00, 3),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Biyoloji', 84.00, 4),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Tarih', 96.00, 5),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'Coğrafya', 95.00, 6),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608', 'İngilizce', 92.00, 7),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Türkçe', 95.00, 0),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Matematik', 93.00, 1),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Fen Bilimleri', 98.00, 2),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'İngilizce', 80.00, 3),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'İnkılap Tarihi', 93.00, 4),
+	('5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Din Kültürü', 93.00, 5),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Edebiyat', 83.00, 0),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Matematik', 97.00, 1),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Fizik', 97.00, 2),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Kimya', 93.00, 3),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Biyoloji', 81.00, 4),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Tarih', 97.00, 5),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'Coğrafya', 88.00, 6),
+	('5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857', 'İngilizce', 97.00, 7);
 
 
 --
@@ -3264,12 +3264,12 @@ INSERT INTO public.report_card_grades VALUES
 --
 
 INSERT INTO public.report_cards VALUES
-	('3daa98fd-708d-463f-89c7-c968a608f043', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '3c859229-cc6a-41e1-87a7-07f9b5cd4671'),
-	('b6f1330e-dfea-4704-ba7c-aa1c7953d342', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '3c859229-cc6a-41e1-87a7-07f9b5cd4671'),
-	('c5fb21a9-f7ca-42b6-bd2d-d17d9193097a', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5'),
-	('73815a92-02d0-4bbd-8681-a30e2b6f1bef', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'fdb912f7-1d43-4df9-9b17-ee0fbac549f5'),
-	('938f9401-0ae8-4b55-9fb0-8fe664970470', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '6a52df89-5b70-4249-8d6f-da1f65fce272'),
-	('3f6eb1c4-a72d-4ecc-ada2-c12e49477a4c', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '6a52df89-5b70-4249-8d6f-da1f65fce272');
+	('860737de-621b-41d6-abae-021dcedb3a4b', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c'),
+	('c8dfc65f-8e34-4aca-b02f-f23d6eb09e3f', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '6c8f81fe-5f87-464d-9b37-ba3de9127b9c'),
+	('1c7035bf-6e44-482f-8539-3ad70fe2b706', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608'),
+	('98c0da42-7aa3-4ee6-8474-e1d1f69cd384', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'c5712dd0-dfb4-4b74-941c-85e23dbe1608'),
+	('5a156f01-7b24-422e-b603-236503ca3013', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'faf7e146-a2a5-4034-a85f-c9c74c04d857'),
+	('beebe8ae-4aac-45da-85c8-e767d5a45f88', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'faf7e146-a2a5-4034-a85f-c9c74c04d857');
 
 
 --
@@ -3277,12 +3277,12 @@ INSERT INTO public.report_cards VALUES
 --
 
 INSERT INTO public.result_marks VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'A', 'ACBCDACCABACCDBABBCC'),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_history', 'A', 'BDDBABDDDB'),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_religion', 'A', 'BCCADDCABB'),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_english', 'A', 'CCBBBDCDBC'),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'A', 'CBABDDDCC ACCDDDDDB'),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'A', 'BBDDDCBDDBBAD ABCCAB');
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'A', 'ACBCDACCABACCDBABBCC'),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_history', 'A', 'BDDBABDDDB'),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_religion', 'A', 'BCCADDCABB'),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_english', 'A', 'CCBBBDCDBC'),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'A', 'CBABDDDCC ACCDDDDDB'),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'A', 'BBDDDCBDDBBAD ABCCAB');
 
 
 --
@@ -3290,9 +3290,9 @@ INSERT INTO public.result_marks VALUES
 --
 
 INSERT INTO public.result_ranks VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 4, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 4, 19),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 3, 19);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 4, 19),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 4, 19),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 3, 19);
 
 
 --
@@ -3300,9 +3300,9 @@ INSERT INTO public.result_ranks VALUES
 --
 
 INSERT INTO public.result_scores VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'LGS', 430.3333, NULL, NULL, NULL, NULL, 2140),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'TYT', 427.1250, NULL, NULL, NULL, NULL, 2342),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'SAY', 409.2500, NULL, NULL, NULL, NULL, 3631);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'LGS', 430.3333, NULL, NULL, NULL, NULL, 2140),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'TYT', 427.1250, NULL, NULL, NULL, NULL, 2342),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'SAY', 409.2500, NULL, NULL, NULL, NULL, 3631);
 
 
 --
@@ -3310,25 +3310,25 @@ INSERT INTO public.result_scores VALUES
 --
 
 INSERT INTO public.result_subjects VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 20, 17, 3, 0, 16.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_history', 10, 9, 1, 0, 8.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_religion', 10, 9, 1, 0, 8.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_english', 10, 8, 2, 0, 7.33),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 20, 16, 2, 2, 15.33),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 20, 16, 3, 1, 15.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 40, 35, 3, 2, 34.25),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_history', 5, 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_geography', 5, 3, 1, 1, 2.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_philosophy', 5, 5, 0, 0, 5.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_religion', 5, 3, 1, 1, 2.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 40, 30, 6, 4, 28.50),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_physics', 7, 5, 1, 1, 4.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_chemistry', 7, 7, 0, 0, 7.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_biology', 6, 5, 1, 0, 4.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 40, 28, 10, 2, 25.50),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_physics', 14, 12, 2, 0, 11.50),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_chemistry', 13, 11, 2, 0, 10.50),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_biology', 13, 11, 2, 0, 10.50);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 20, 17, 3, 0, 16.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_history', 10, 9, 1, 0, 8.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_religion', 10, 9, 1, 0, 8.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_english', 10, 8, 2, 0, 7.33),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 20, 16, 2, 2, 15.33),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 20, 16, 3, 1, 15.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 40, 35, 3, 2, 34.25),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_history', 5, 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_geography', 5, 3, 1, 1, 2.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_philosophy', 5, 5, 0, 0, 5.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_religion', 5, 3, 1, 1, 2.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 40, 30, 6, 4, 28.50),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_physics', 7, 5, 1, 1, 4.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_chemistry', 7, 7, 0, 0, 7.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_biology', 6, 5, 1, 0, 4.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 40, 28, 10, 2, 25.50),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_physics', 14, 12, 2, 0, 11.50),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_chemistry', 13, 11, 2, 0, 10.50),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_biology', 13, 11, 2, 0, 10.50);
 
 
 --
@@ -3336,94 +3336,94 @@ INSERT INTO public.result_subjects VALUES
 --
 
 INSERT INTO public.result_topics VALUES
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'lgs_turkish_word_meaning', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'lgs_turkish_idioms_and_proverbs', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'lgs_turkish_sentence_meaning', 1, 2, 0, 0.33),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'lgs_turkish_paragraph_meaning', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'lgs_turkish_text_types', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'lgs_turkish_figures_of_speech', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_turkish', 'lgs_turkish_verbal_reasoning', 2, 1, 0, 1.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_history', 'lgs_history_birth_of_a_hero', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_history', 'lgs_history_national_awakening', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_history', 'lgs_history_war_of_independence', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_history', 'lgs_history_kemalism_and_modernization', 2, 1, 0, 1.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_religion', 'lgs_religion_belief_in_destiny', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_religion', 'lgs_religion_zakat_and_charity', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_religion', 'lgs_religion_religion_and_life', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_religion', 'lgs_religion_example_of_muhammad', 2, 1, 0, 1.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_english', 'lgs_english_friendship', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_english', 'lgs_english_teen_life', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_english', 'lgs_english_in_the_kitchen', 2, 1, 0, 1.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_english', 'lgs_english_on_the_phone', 2, 1, 0, 1.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'lgs_math_factors_and_multiples', 1, 0, 1, 1.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'lgs_math_exponents', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'lgs_math_square_roots', 2, 1, 0, 1.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'lgs_math_data_analysis', 1, 1, 1, 0.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'lgs_math_probability', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'lgs_math_algebraic_expressions', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_math', 'lgs_math_linear_equations', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'lgs_science_seasons_and_climate', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'lgs_science_dna_and_genetic_code', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'lgs_science_pressure', 2, 0, 1, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'lgs_science_matter_and_industry', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'lgs_science_simple_machines', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'lgs_science_energy_and_environment', 2, 1, 0, 1.67),
-	('5eed0000-0000-4000-8000-000000000001', '8f87ad16-85df-4b70-b2cf-5e53470e07c2', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'lgs_science', 'lgs_science_electricity', 1, 2, 0, 0.33),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_word_meaning', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_sentence_meaning', 5, 0, 0, 5.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_paragraph', 5, 0, 0, 5.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_phonology', 3, 2, 0, 2.50),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_word_structure', 5, 0, 0, 5.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_parts_of_speech', 5, 0, 0, 5.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_verbs', 4, 0, 1, 4.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_turkish', 'tyt_turkish_verbals', 4, 0, 1, 4.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_history', 'tyt_history_history_and_time', 1, 1, 0, 0.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_history', 'tyt_history_early_humanity', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_geography', 'tyt_geography_nature_and_humans', 1, 0, 1, 1.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_geography', 'tyt_geography_earth_shape_and_motions', 2, 1, 0, 1.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_philosophy', 'tyt_philosophy_introduction', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_philosophy', 'tyt_philosophy_epistemology', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_religion', 'tyt_religion_knowledge_and_belief', 1, 1, 0, 0.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_religion', 'tyt_religion_religion_and_islam', 2, 0, 1, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_basic_concepts', 5, 0, 0, 5.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_place_value', 3, 2, 0, 2.50),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_divisibility', 3, 1, 1, 2.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_gcd_and_lcm', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_rational_numbers', 4, 0, 1, 4.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_inequalities', 3, 1, 1, 2.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_absolute_value', 4, 0, 1, 4.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_math', 'tyt_math_exponents', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_physics', 'tyt_physics_introduction', 0, 1, 1, -0.25),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_physics', 'tyt_physics_properties_of_matter', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_physics', 'tyt_physics_motion_and_force', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_chemistry', 'tyt_chemistry_introduction', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_chemistry', 'tyt_chemistry_atom_and_periodic_table', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_chemistry', 'tyt_chemistry_chemical_interactions', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_biology', 'tyt_biology_characteristics_of_life', 2, 1, 0, 1.75),
-	('5eed0000-0000-4000-8000-000000000001', 'dc54425f-4aff-4fe7-a128-4c01219ab122', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'tyt_biology', 'tyt_biology_biomolecules', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_basic_concepts', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_divisibility', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_exponents_and_radicals', 2, 3, 0, 1.25),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_sets', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_logic', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_functions', 4, 0, 1, 4.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_polynomials', 2, 2, 1, 1.50),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_math', 'ayt_math_quadratic_equations', 4, 1, 0, 3.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_physics', 'ayt_physics_vectors', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_physics', 'ayt_physics_relative_motion', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_physics', 'ayt_physics_newtons_laws', 2, 1, 0, 1.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_physics', 'ayt_physics_constant_acceleration', 2, 1, 0, 1.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_physics', 'ayt_physics_projectile_motion', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_chemistry', 'ayt_chemistry_modern_atomic_theory', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_chemistry', 'ayt_chemistry_gases', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_chemistry', 'ayt_chemistry_solutions', 1, 2, 0, 0.50),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_chemistry', 'ayt_chemistry_reaction_energy', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_chemistry', 'ayt_chemistry_reaction_rates', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_biology', 'ayt_biology_nervous_system', 2, 0, 0, 2.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_biology', 'ayt_biology_endocrine_system', 1, 1, 0, 0.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_biology', 'ayt_biology_sense_organs', 2, 1, 0, 1.75),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_biology', 'ayt_biology_musculoskeletal_system', 3, 0, 0, 3.00),
-	('5eed0000-0000-4000-8000-000000000001', 'ef88bd56-ede4-48ef-a1ba-732d5c5ce5e4', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'ayt_biology', 'ayt_biology_digestive_system', 3, 0, 0, 3.00);
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'lgs_turkish_word_meaning', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'lgs_turkish_idioms_and_proverbs', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'lgs_turkish_sentence_meaning', 1, 2, 0, 0.33),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'lgs_turkish_paragraph_meaning', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'lgs_turkish_text_types', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'lgs_turkish_figures_of_speech', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_turkish', 'lgs_turkish_verbal_reasoning', 2, 1, 0, 1.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_history', 'lgs_history_birth_of_a_hero', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_history', 'lgs_history_national_awakening', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_history', 'lgs_history_war_of_independence', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_history', 'lgs_history_kemalism_and_modernization', 2, 1, 0, 1.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_religion', 'lgs_religion_belief_in_destiny', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_religion', 'lgs_religion_zakat_and_charity', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_religion', 'lgs_religion_religion_and_life', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_religion', 'lgs_religion_example_of_muhammad', 2, 1, 0, 1.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_english', 'lgs_english_friendship', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_english', 'lgs_english_teen_life', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_english', 'lgs_english_in_the_kitchen', 2, 1, 0, 1.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_english', 'lgs_english_on_the_phone', 2, 1, 0, 1.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'lgs_math_factors_and_multiples', 1, 0, 1, 1.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'lgs_math_exponents', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'lgs_math_square_roots', 2, 1, 0, 1.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'lgs_math_data_analysis', 1, 1, 1, 0.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'lgs_math_probability', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'lgs_math_algebraic_expressions', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_math', 'lgs_math_linear_equations', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'lgs_science_seasons_and_climate', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'lgs_science_dna_and_genetic_code', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'lgs_science_pressure', 2, 0, 1, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'lgs_science_matter_and_industry', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'lgs_science_simple_machines', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'lgs_science_energy_and_environment', 2, 1, 0, 1.67),
+	('5eed0000-0000-4000-8000-000000000001', 'd9c8a1ca-4659-45aa-8ef5-073f02c8b57b', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'lgs_science', 'lgs_science_electricity', 1, 2, 0, 0.33),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_word_meaning', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_sentence_meaning', 5, 0, 0, 5.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_paragraph', 5, 0, 0, 5.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_phonology', 3, 2, 0, 2.50),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_word_structure', 5, 0, 0, 5.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_parts_of_speech', 5, 0, 0, 5.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_verbs', 4, 0, 1, 4.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_turkish', 'tyt_turkish_verbals', 4, 0, 1, 4.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_history', 'tyt_history_history_and_time', 1, 1, 0, 0.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_history', 'tyt_history_early_humanity', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_geography', 'tyt_geography_nature_and_humans', 1, 0, 1, 1.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_geography', 'tyt_geography_earth_shape_and_motions', 2, 1, 0, 1.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_philosophy', 'tyt_philosophy_introduction', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_philosophy', 'tyt_philosophy_epistemology', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_religion', 'tyt_religion_knowledge_and_belief', 1, 1, 0, 0.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_religion', 'tyt_religion_religion_and_islam', 2, 0, 1, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_basic_concepts', 5, 0, 0, 5.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_place_value', 3, 2, 0, 2.50),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_divisibility', 3, 1, 1, 2.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_gcd_and_lcm', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_rational_numbers', 4, 0, 1, 4.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_inequalities', 3, 1, 1, 2.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_absolute_value', 4, 0, 1, 4.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_math', 'tyt_math_exponents', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_physics', 'tyt_physics_introduction', 0, 1, 1, -0.25),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_physics', 'tyt_physics_properties_of_matter', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_physics', 'tyt_physics_motion_and_force', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_chemistry', 'tyt_chemistry_introduction', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_chemistry', 'tyt_chemistry_atom_and_periodic_table', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_chemistry', 'tyt_chemistry_chemical_interactions', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_biology', 'tyt_biology_characteristics_of_life', 2, 1, 0, 1.75),
+	('5eed0000-0000-4000-8000-000000000001', 'f6a6c2df-62f3-4bbf-b09d-4151f01e92e1', '08a86984-7516-435d-a02b-0972697b1758', 'tyt_biology', 'tyt_biology_biomolecules', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_basic_concepts', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_divisibility', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_exponents_and_radicals', 2, 3, 0, 1.25),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_sets', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_logic', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_functions', 4, 0, 1, 4.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_polynomials', 2, 2, 1, 1.50),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_math', 'ayt_math_quadratic_equations', 4, 1, 0, 3.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_physics', 'ayt_physics_vectors', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_physics', 'ayt_physics_relative_motion', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_physics', 'ayt_physics_newtons_laws', 2, 1, 0, 1.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_physics', 'ayt_physics_constant_acceleration', 2, 1, 0, 1.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_physics', 'ayt_physics_projectile_motion', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_chemistry', 'ayt_chemistry_modern_atomic_theory', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_chemistry', 'ayt_chemistry_gases', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_chemistry', 'ayt_chemistry_solutions', 1, 2, 0, 0.50),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_chemistry', 'ayt_chemistry_reaction_energy', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_chemistry', 'ayt_chemistry_reaction_rates', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_biology', 'ayt_biology_nervous_system', 2, 0, 0, 2.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_biology', 'ayt_biology_endocrine_system', 1, 1, 0, 0.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_biology', 'ayt_biology_sense_organs', 2, 1, 0, 1.75),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_biology', 'ayt_biology_musculoskeletal_system', 3, 0, 0, 3.00),
+	('5eed0000-0000-4000-8000-000000000001', '4ed86efa-c147-4706-92e4-2546919ed15e', '08a86984-7516-435d-a02b-0972697b1758', 'ayt_biology', 'ayt_biology_digestive_system', 3, 0, 0, 3.00);
 
 
 --
@@ -3431,62 +3431,62 @@ INSERT INTO public.result_topics VALUES
 --
 
 INSERT INTO public.schedule_slots VALUES
-	('acf6ddb1-756e-474e-9226-a0fd47d04643', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 5, '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('2e96d346-a218-48b3-b6f4-b2fcd248614f', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 6, '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('477d74e9-421e-492f-9c1f-02a789bfe06e', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 7, '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('dd7dcb77-792c-42a9-a68e-6e70fe183060', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 1, '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('d0663c32-cfca-4a4a-b9c6-b16fdaa44238', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 2, '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('15bcc709-5d59-47c6-a7d7-190c384695eb', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 3, '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('aeb5fa3e-1784-4132-a5da-ac54c2a3b654', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 4, '47515441-b155-43ea-9d1b-78ef5441da53', 'lgs_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('263a72fe-eabc-45be-b05b-57fbe3397a4d', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 5, '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('2ba4e945-12fb-4178-a959-4671fe4d5cd1', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 6, '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('55b5714a-823c-411b-80ba-ac497ec5a53d', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 7, '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('ff3fd615-6184-4dd2-97ce-6f96878898fa', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 1, '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('502e1355-f55d-464e-9690-bcb1d9661df8', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 2, '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('9641f96b-aa8a-44f9-9a65-f1b5ca74a241', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 3, '47515441-b155-43ea-9d1b-78ef5441da53', 'ayt_math', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('82de2f06-aee6-4e3d-b19e-8e6b7bfb0eed', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 4, '47515441-b155-43ea-9d1b-78ef5441da53', 'tyt_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('409d8b49-8a58-4f17-a6f1-d03eafae5a51', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 5, NULL, 'lgs_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('7984cca8-3f84-4dcd-9fb2-bffe914f4766', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 6, NULL, 'lgs_turkish', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('f25f47be-11c1-4834-911f-73b566258110', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 7, NULL, 'lgs_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('f18be653-4424-4370-adeb-0f31eea35c4a', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 1, NULL, 'lgs_turkish', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('096110eb-d5eb-42b1-8328-8217ce33652d', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 2, NULL, 'lgs_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('d8e4baad-aec1-49e5-bbad-d38ac0b3b687', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 3, NULL, 'lgs_turkish', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('4de58ab9-52f4-4e0e-bd0d-1a292415f1a0', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 4, NULL, 'lgs_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('999d4d9e-3070-42d3-bf48-dccbf5b3dd21', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 5, NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('12968193-26c6-4534-ba74-da02c231beff', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 6, NULL, 'ayt_literature', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('8ef52ade-a643-407e-991e-2b01bd7101d9', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 7, NULL, 'tyt_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('fa59bb3f-0ba6-4351-968f-d5c886594f0b', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 1, NULL, 'ayt_literature', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('b4901764-b9d1-4458-a78f-71ab54f662fb', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 2, NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('e1623c60-b2f8-4dfb-a35e-b3a47091481d', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 3, NULL, 'ayt_literature', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('d29d13df-e2de-4177-b0c9-9c61ac2f948b', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 4, NULL, 'tyt_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('44f1a8f7-4478-4e8d-9395-8db5ab44ac5a', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 5, NULL, 'lgs_science', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('ee72724c-a621-4707-9ab9-d4f679ce9f54', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 6, NULL, 'lgs_science', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('2c37ed7f-ffee-44e3-8fb9-f7e88d247156', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 7, NULL, 'lgs_science', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('5e6d29c5-56cf-4c21-9a30-5ec45f9f90e3', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 1, NULL, 'lgs_science', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('2fa93d8d-6ff3-4e2c-a450-4c2a5f297c6f', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 2, NULL, 'lgs_science', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('583ae153-a91e-42c0-8dec-160634790fb5', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 3, NULL, 'lgs_science', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('61d4c743-ee5e-4fa3-aace-9125b0985fb0', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 4, NULL, 'lgs_science', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('da10c6b1-b6d0-4bf3-8670-3226204feca9', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 5, NULL, 'tyt_physics', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('94706265-a1f2-483c-b892-f9baa40fa4c6', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 6, NULL, 'tyt_chemistry', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('ba224d51-7420-42a4-94c7-595f8a4510a4', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 7, NULL, 'tyt_biology', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('78c46ebe-17b8-495f-a0cc-6d996cb76e6d', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 1, NULL, 'tyt_physics', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('6e19dd2d-d105-428b-8231-30ea15c31ed5', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 2, NULL, 'tyt_chemistry', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('18d031ed-db46-4a48-8c92-29f9acecfde9', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 3, NULL, 'tyt_biology', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('0c50bd0b-a223-4d3d-8cf6-ab7755638829', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 4, NULL, 'tyt_physics', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('a181c542-ba63-4cb9-a192-b33fe905e170', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 5, NULL, 'lgs_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('98a2e44e-fb06-4923-b268-1dd352a0ff6a', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 6, NULL, 'lgs_religion', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('d3ff578b-7ca1-40dd-a619-e3cb5f3ff359', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 7, NULL, 'lgs_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('a49068aa-1992-482a-9f82-16999144f251', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 1, NULL, 'lgs_religion', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('9c1efc82-25fb-4b8f-9400-3e7f411d8a8d', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 2, NULL, 'lgs_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('1c1c1ab1-6ce2-4e39-8a92-0257023a1e4c', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 3, NULL, 'lgs_religion', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('c587d210-0024-4a61-b252-892c422074aa', '5eed0000-0000-4000-8000-000000000001', '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', 4, NULL, 'lgs_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('dbd34e2d-7379-4762-9031-99904ccddf48', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 5, NULL, 'tyt_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('b8ac5a57-7e90-4d8e-8436-854f5063569e', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 6, NULL, 'tyt_geography', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('e5a1d30f-b545-4cb8-ab2d-eb3c43bd2c07', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 7, NULL, 'tyt_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
-	('3e79e415-fc07-477b-b06d-c1607b230ca5', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 1, NULL, 'tyt_geography', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
-	('e6ebbcbe-fc97-41ff-a197-033d66715396', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 2, NULL, 'tyt_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
-	('ddd01140-ec6f-4086-b9bc-9ec63a906848', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 3, NULL, 'tyt_geography', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
-	('02787037-398d-4a22-8bd5-d0d8bd28e601', '5eed0000-0000-4000-8000-000000000001', '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', 4, NULL, 'tyt_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00');
+	('64a0e090-9720-4812-afed-27f66b6dea79', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 5, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('96ddf9d6-078f-481e-bd6e-3d2262bf1699', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 6, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('bcad08aa-6ca1-464b-8574-4cb6ee0f75c5', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 7, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('b7a80db1-8c12-47f3-9c85-23bb6f4f0183', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 1, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('5f977b71-797d-4ce7-a4ce-1f9da728fb68', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 2, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('11cb21ad-a855-45a3-b6fd-cec86cc14ce2', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 3, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('7e4b830c-4369-471e-aef4-f213e9268d75', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 4, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'lgs_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('8589acab-57d2-49d5-a1d0-761f37d7a972', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 5, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('77f83a5a-d10c-4277-857e-d4c2760c44dc', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 6, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('2500baa0-6914-4aef-ac90-f27980b14ad6', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 7, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('32de1292-b9d2-434e-a4ec-da8a24fe6747', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 1, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('8b28bf7c-ed1f-40c9-a7cf-3b89cf0e70d9', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 2, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('6f7357f5-4e54-4e8f-b83c-3130555845d1', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 3, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'ayt_math', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('7f14afea-0030-4cd0-9d97-f29a25be8f87', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 4, '58a8aed1-d5c1-4a03-9515-9a1b9f590514', 'tyt_math', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('c65eb672-ba89-4729-bea5-c3b12dea78e8', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 5, NULL, 'lgs_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('ae6fad6c-f974-4b6a-b937-026c8d55c841', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 6, NULL, 'lgs_turkish', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('342882d2-95a3-48de-bde7-75b4ebcddbed', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 7, NULL, 'lgs_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('606b5671-6891-40d8-b759-e362afb58a34', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 1, NULL, 'lgs_turkish', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('95407214-0120-4925-b240-44c42387eec3', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 2, NULL, 'lgs_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('98f8b8de-c918-42f4-861d-9e854986d8db', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 3, NULL, 'lgs_turkish', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('ef26131d-021a-437c-ae53-746f75a0287a', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 4, NULL, 'lgs_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('9d5c93af-6e12-40e1-ac49-c0634ac7e0b9', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 5, NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('e18d8384-ebee-4e1d-bd25-370426bddf44', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 6, NULL, 'ayt_literature', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('d65b20e9-b460-422f-8673-b7d4654effc2', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 7, NULL, 'tyt_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('5a1c156c-da74-4392-b499-937b8735a06a', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 1, NULL, 'ayt_literature', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('5f69dd91-b420-4399-ab54-29d9d348ad0e', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 2, NULL, 'tyt_turkish', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('987b953e-c835-4f10-a667-b15d8214e2b7', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 3, NULL, 'ayt_literature', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('4b1f713b-4c30-4937-aad4-8908df8c3880', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 4, NULL, 'tyt_turkish', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('1cb10444-3171-4ca0-a659-e371916b3cce', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 5, NULL, 'lgs_science', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('bf1d8231-b4d0-4516-8589-9b42c119679d', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 6, NULL, 'lgs_science', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('b72513ea-0a74-4b50-91e3-ab0a013449d1', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 7, NULL, 'lgs_science', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('0fea2c1e-086b-4977-b82a-1f2435ec0023', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 1, NULL, 'lgs_science', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('a0f61b55-a988-4bb0-a22a-0460f2ae09d8', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 2, NULL, 'lgs_science', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('85ab7be8-0c93-4754-b516-6b04e4acfc7c', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 3, NULL, 'lgs_science', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('705e89ed-8378-4ee8-a6f7-8aecfa0a63f1', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 4, NULL, 'lgs_science', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('32c01bf5-05a4-45b2-b8c9-e186a0f8f393', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 5, NULL, 'tyt_physics', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('cde017ec-c0c9-4b08-a2f7-eeea122c2ba1', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 6, NULL, 'tyt_chemistry', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('6b8c06f6-6de8-424e-952e-0be282713d01', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 7, NULL, 'tyt_biology', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('22534987-55bb-497b-8bed-951319128f2e', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 1, NULL, 'tyt_physics', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('2860ccd4-17ac-46ab-839d-9243ec27d492', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 2, NULL, 'tyt_chemistry', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('599ae20d-f5f1-4c40-a622-337b1417b56e', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 3, NULL, 'tyt_biology', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('cba99d79-4a82-47ee-aeb7-fc1b81474dfc', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 4, NULL, 'tyt_physics', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('cad4ac50-4416-4111-86f6-50f83c9365bc', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 5, NULL, 'lgs_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('6f70ba7e-1426-4d63-9b19-6c11a3dd7117', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 6, NULL, 'lgs_religion', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('b3aa0a93-053e-424d-87a1-8e63d12e8c8a', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 7, NULL, 'lgs_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('d4eae736-713a-4499-9653-9e4d06c4f1ae', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 1, NULL, 'lgs_religion', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('94993776-a422-4756-97a8-40d4fdba20b2', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 2, NULL, 'lgs_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('57377fd1-5eb6-4d05-9d2b-3967fc2ce36f', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 3, NULL, 'lgs_religion', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('f66aecee-2358-4296-b667-b3b25b0dded0', '5eed0000-0000-4000-8000-000000000001', '361a8db7-4928-4115-878a-d1765f20a1f2', 4, NULL, 'lgs_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('fe9c8607-8c9d-4692-9226-396f2f757c61', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 5, NULL, 'tyt_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('83a9ae01-709f-4bb7-8268-b368915df77b', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 6, NULL, 'tyt_geography', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('54d3f31a-2d8b-47be-b641-868330863d9d', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 7, NULL, 'tyt_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00'),
+	('fb3e5fd6-dd7f-4d09-8a3f-b150d2d1f5a9', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 1, NULL, 'tyt_geography', 1, '09:00:00', '09:40:00', '2026-12-17 21:00:00+00'),
+	('f7068ffa-7d0e-44c3-9e73-fb865e27895c', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 2, NULL, 'tyt_history', 4, '11:30:00', '12:10:00', '2026-12-17 21:00:00+00'),
+	('77f4f135-5aab-4f0b-bab9-fbc27d91a2b9', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 3, NULL, 'tyt_geography', 3, '10:40:00', '11:20:00', '2026-12-17 21:00:00+00'),
+	('96f99f47-08b5-4491-a7ab-ab3efc62a671', '5eed0000-0000-4000-8000-000000000001', '638fdc30-090e-4c0b-91ed-c8ba0c48da58', 4, NULL, 'tyt_history', 2, '09:50:00', '10:30:00', '2026-12-17 21:00:00+00');
 
 
 --
@@ -3494,7 +3494,7 @@ INSERT INTO public.schedule_slots VALUES
 --
 
 INSERT INTO public.sessions VALUES
-	('d11c0246-55b1-4340-8333-62e3d778833d', '934eab2e-a3fb-416a-93f0-d562b74d30df', NULL, '2027-04-08 09:00:00+00');
+	('6c960858-298f-40b4-aa6b-d6cb24b569f9', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', NULL, '2027-04-08 09:00:00+00');
 
 
 --
@@ -3502,8 +3502,8 @@ INSERT INTO public.sessions VALUES
 --
 
 INSERT INTO public.study_programs VALUES
-	('6210d412-005e-4427-9b72-45f8804a78ce', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', '2027-01-04', '60583d4a-641c-4904-831a-aadd7e5a776c', 1),
-	('76863010-9f66-4fd5-aaf5-e15f01c63db8', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', '2027-01-04', '60583d4a-641c-4904-831a-aadd7e5a776c', 1);
+	('4b377069-a260-4afa-b530-cc41a001a28a', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', '2027-01-04', '6c22954c-eea9-4a88-874d-c4b1bb432818', 1),
+	('98ef794c-92b6-4423-b4ca-f7435847d408', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', '2027-01-04', '6c22954c-eea9-4a88-874d-c4b1bb432818', 1);
 
 
 --
@@ -3544,33 +3544,33 @@ INSERT INTO public.subjects VALUES
 --
 
 INSERT INTO public.task_progress VALUES
-	('6d68bdca-d951-4565-ad54-4e84c2c9dd43', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', NULL, '2027-01-04 17:30:00+00'),
-	('579c6357-82fb-40df-86da-11f0e1e70560', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', 55, '2027-01-04 17:30:00+00'),
-	('a4957634-4122-4c58-8e2c-b4209b56e8d3', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', NULL, '2027-01-05 17:30:00+00'),
-	('0402a720-be8a-401b-871e-ea66f3874455', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', 30, '2027-01-05 17:30:00+00'),
-	('2833d565-8086-4219-912a-cd0df106265e', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', 31, '2027-01-05 17:30:00+00'),
-	('0d425ce0-52b5-41a4-bdad-7053d1de3f82', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', NULL, '2027-01-06 17:30:00+00'),
-	('a519247e-98bd-4548-8eef-1c188cd11b8e', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', 26, '2027-01-06 17:30:00+00'),
-	('ef268779-d392-4e47-b9b1-c16eec142ad8', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', 24, '2027-01-06 17:30:00+00'),
-	('8198b502-5ffc-40b7-a240-85ee68fd18e6', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', NULL, '2027-01-06 17:30:00+00'),
-	('c969b4a6-90bd-49cb-bb19-4c256c5c7027', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', NULL, '2027-01-07 17:30:00+00'),
-	('23bcbbcd-6678-43cc-83c5-a65ff8f63d40', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', 27, '2027-01-07 17:30:00+00'),
-	('ccffca54-62e3-4eb6-9f91-9784427ab3d8', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', 31, '2027-01-07 17:30:00+00'),
-	('cde09850-9b57-4410-bac4-00943728bb06', '5eed0000-0000-4000-8000-000000000001', '934eab2e-a3fb-416a-93f0-d562b74d30df', 'done', NULL, '2027-01-08 09:00:00+00'),
-	('a962e6e5-b1e7-4b5d-a684-5b7d0bd6759d', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', NULL, '2027-01-04 17:30:00+00'),
-	('2ac044a4-fe7e-48bd-be2b-5e9c74ed3e82', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', 74, '2027-01-04 17:30:00+00'),
-	('1f884619-7231-4489-85be-c4ad2eca908f', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', NULL, '2027-01-05 17:30:00+00'),
-	('f4069219-f239-496c-a213-6fa322f68e79', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', 35, '2027-01-05 17:30:00+00'),
-	('bb37ec26-2a0f-49c3-b372-b6fe5f4271ff', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', 42, '2027-01-05 17:30:00+00'),
-	('c29f4904-70b1-4066-bb48-d3e5cd73151f', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', NULL, '2027-01-06 17:30:00+00'),
-	('2274b2db-78b8-4443-bbcc-11bc5b37ac45', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', 36, '2027-01-06 17:30:00+00'),
-	('4ea474aa-ae6d-469e-8399-27bed4cfbd72', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', 42, '2027-01-06 17:30:00+00'),
-	('3c6218d1-465a-4641-85c3-a6c1edd7a4c2', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', NULL, '2027-01-06 17:30:00+00'),
-	('7d9c6f6f-7528-49b7-a3ce-42d5c671c421', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', NULL, '2027-01-07 17:30:00+00'),
-	('c8b9fc79-b4dd-47ad-b9fb-b1fd7ad9afc7', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', 33, '2027-01-07 17:30:00+00'),
-	('f08d80fc-e251-4ed7-91ce-889dad340dbe', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', 32, '2027-01-07 17:30:00+00'),
-	('2e002865-a510-4ce2-88fd-8bc33d41822b', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', NULL, '2027-01-07 17:30:00+00'),
-	('dbb7fa06-7bd0-4a4c-9c9a-a764c421a1f0', '5eed0000-0000-4000-8000-000000000001', 'a74885f8-fe48-4245-9ff8-fe6221f3f85f', 'done', NULL, '2027-01-08 09:00:00+00');
+	('efcb858a-7c5a-4366-bf64-038fdcf6bd36', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', NULL, '2027-01-04 17:30:00+00'),
+	('8cc7e04c-1478-4c68-82c9-d00ba3cb9cbe', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', 55, '2027-01-04 17:30:00+00'),
+	('dcb1f0c4-372c-4d8a-8dff-1814bce13ef0', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', NULL, '2027-01-05 17:30:00+00'),
+	('6289b364-735f-48b4-b5f0-b4dd0e38dfa7', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', 30, '2027-01-05 17:30:00+00'),
+	('b35f8844-fe42-40ac-9433-e76e64493293', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', 31, '2027-01-05 17:30:00+00'),
+	('4537de28-98b9-48af-8113-bc784b98ce3d', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', NULL, '2027-01-06 17:30:00+00'),
+	('9d1ffc49-7919-49cd-8e65-35c57ba8fad3', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', 26, '2027-01-06 17:30:00+00'),
+	('9262e9f3-e17d-4bf6-b436-9052b70c348f', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', 24, '2027-01-06 17:30:00+00'),
+	('741651c4-a13b-4cfd-8b21-dc8976ade0d1', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', NULL, '2027-01-06 17:30:00+00'),
+	('ca5dd4f8-af86-4894-8d88-71d63353155f', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', NULL, '2027-01-07 17:30:00+00'),
+	('401e9fb9-1629-4126-b688-c282bd3c7a16', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', 27, '2027-01-07 17:30:00+00'),
+	('10a58939-281f-4b68-8a11-fef9fedb287e', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', 31, '2027-01-07 17:30:00+00'),
+	('98e78f7b-e568-40ce-8b4a-1d6702299a12', '5eed0000-0000-4000-8000-000000000001', 'a8af73ce-8256-455a-ae55-5fae536b4a3a', 'done', NULL, '2027-01-08 09:00:00+00'),
+	('4a3a23d2-74ef-4fad-9b21-d59d74bad9df', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', NULL, '2027-01-04 17:30:00+00'),
+	('d19e8110-4a76-4928-88b4-4ed0b9a5e411', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', 74, '2027-01-04 17:30:00+00'),
+	('af33416e-586c-4d3c-a421-195cf3539a83', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', NULL, '2027-01-05 17:30:00+00'),
+	('be7cc42d-c6b1-48e7-93cc-25873c3a39cc', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', 35, '2027-01-05 17:30:00+00'),
+	('3c669c44-353f-4d44-bcbc-405edb3d4f85', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', 42, '2027-01-05 17:30:00+00'),
+	('9b99483b-b533-459f-a41f-cda242227231', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', NULL, '2027-01-06 17:30:00+00'),
+	('5e53dde2-1b9c-435d-a8c2-6d8365901c7c', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', 36, '2027-01-06 17:30:00+00'),
+	('e9818001-57fa-4ca5-a1ea-0c461ff8fb59', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', 42, '2027-01-06 17:30:00+00'),
+	('95649f1c-b666-4fb4-80d0-5456dc0e0183', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', NULL, '2027-01-06 17:30:00+00'),
+	('b987ac80-1fc8-4b8c-ae37-4d3715bba246', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', NULL, '2027-01-07 17:30:00+00'),
+	('17fba136-aff5-49a9-ad63-a47f23962924', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', 33, '2027-01-07 17:30:00+00'),
+	('89727b1f-ebe0-459b-b7fe-95f8becbc42a', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', 32, '2027-01-07 17:30:00+00'),
+	('5902f2e3-3824-4574-922a-e0b2bb82a3f8', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', NULL, '2027-01-07 17:30:00+00'),
+	('4a3fa6dd-2f4e-4ece-af48-c7bae39a8bb7', '5eed0000-0000-4000-8000-000000000001', '08a86984-7516-435d-a02b-0972697b1758', 'done', NULL, '2027-01-08 09:00:00+00');
 
 
 --
@@ -3578,12 +3578,12 @@ INSERT INTO public.task_progress VALUES
 --
 
 INSERT INTO public.terms VALUES
-	('42139773-ee83-430d-8a9b-fcafc0f4fab5', '1d0ea10a-098c-4352-948c-3a4092f28233', '2026–2027 1. dönem', '2026-09-01', '2027-01-31'),
-	('8db7b091-f899-4226-8d26-469598341970', '1d0ea10a-098c-4352-948c-3a4092f28233', '2026–2027 2. dönem', '2027-02-01', '2027-08-31'),
-	('6a52df89-5b70-4249-8d6f-da1f65fce272', '5eed0000-0000-4000-8000-000000000001', '2026–2027 1. dönem', '2026-09-01', '2027-01-31'),
-	('ca8ac8f6-0eb1-4161-a429-66d4f353c9af', '5eed0000-0000-4000-8000-000000000001', '2026–2027 2. dönem', '2027-02-01', '2027-08-31'),
-	('3c859229-cc6a-41e1-87a7-07f9b5cd4671', '5eed0000-0000-4000-8000-000000000001', '2025–2026 1. dönem', '2025-09-01', '2026-01-31'),
-	('fdb912f7-1d43-4df9-9b17-ee0fbac549f5', '5eed0000-0000-4000-8000-000000000001', '2025–2026 2. dönem', '2026-02-01', '2026-08-31');
+	('51650c32-fbdf-4a8e-8d7e-ad67a6c6be46', '1b813fe8-1cfd-4acb-bd77-620c6847a853', '2026–2027 1. dönem', '2026-09-01', '2027-01-31'),
+	('aefd88de-1d17-4d7b-969e-ae6e96d9cf9e', '1b813fe8-1cfd-4acb-bd77-620c6847a853', '2026–2027 2. dönem', '2027-02-01', '2027-08-31'),
+	('faf7e146-a2a5-4034-a85f-c9c74c04d857', '5eed0000-0000-4000-8000-000000000001', '2026–2027 1. dönem', '2026-09-01', '2027-01-31'),
+	('c8e242a8-8459-4948-9a52-e8daf7acb6dd', '5eed0000-0000-4000-8000-000000000001', '2026–2027 2. dönem', '2027-02-01', '2027-08-31'),
+	('6c8f81fe-5f87-464d-9b37-ba3de9127b9c', '5eed0000-0000-4000-8000-000000000001', '2025–2026 1. dönem', '2025-09-01', '2026-01-31'),
+	('c5712dd0-dfb4-4b74-941c-85e23dbe1608', '5eed0000-0000-4000-8000-000000000001', '2025–2026 2. dönem', '2026-02-01', '2026-08-31');
 
 
 --
@@ -4029,9 +4029,9 @@ INSERT INTO public.topics VALUES
 	('ayt_biology_cellular_respiration', NULL, 'ayt_biology', 'Hücresel Solunum'),
 	('ayt_biology_plant_biology', NULL, 'ayt_biology', 'Bitki Biyolojisi'),
 	('ayt_biology_organisms_and_environment', NULL, 'ayt_biology', 'Canlılar ve Çevre'),
-	('6bfa46cb-83e4-4071-8b3a-6be18455982c', '5eed0000-0000-4000-8000-000000000001', 'lgs_math', 'Yeni Nesil Problemler'),
-	('c923ae22-4b14-49cf-bfe9-597ccb33fb24', '5eed0000-0000-4000-8000-000000000001', 'lgs_science', 'Deney Yorumlama'),
-	('9a9631f2-6b6e-432f-93a6-d5b2e342b606', '5eed0000-0000-4000-8000-000000000001', 'tyt_turkish', 'Paragrafta Hız');
+	('7be779be-42e9-403e-bc05-c9d96794aa56', '5eed0000-0000-4000-8000-000000000001', 'lgs_math', 'Yeni Nesil Problemler'),
+	('e5724324-26bc-416d-beb7-af676f30d329', '5eed0000-0000-4000-8000-000000000001', 'lgs_science', 'Deney Yorumlama'),
+	('93332499-ab48-41a7-b208-1775c17eddee', '5eed0000-0000-4000-8000-000000000001', 'tyt_turkish', 'Paragrafta Hız');
 
 
 --
@@ -4039,13 +4039,13 @@ INSERT INTO public.topics VALUES
 --
 
 INSERT INTO public.users VALUES
-	('ddcea3ef-0342-4496-8fcc-619143cf17c7', '1d0ea10a-098c-4352-948c-3a4092f28233', 'admin', false, 'Pelin Ersoy', 'pelin ersoy', 'yeni@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:04:11.090347+00'),
-	('934eab2e-a3fb-416a-93f0-d562b74d30df', '5eed0000-0000-4000-8000-000000000001', 'student', false, 'Deniz İnce', 'deniz ince', 'ogrenci@example.com', NULL, '26e29e5a-cc3a-4c90-bd09-d138a70e94ee', '164', 'LGS', NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:04:11.090347+00'),
-	('a74885f8-fe48-4245-9ff8-fe6221f3f85f', '5eed0000-0000-4000-8000-000000000001', 'student', false, 'Ünal Şahin', 'unal sahin', 'yks@example.com', NULL, '07e36d48-bedf-4f1e-b9c2-8c35cc5257db', '638', 'YKS', 'SAY', 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:04:11.090347+00'),
-	('de927e00-ab51-438e-9bcf-0a53adc498e8', '5eed0000-0000-4000-8000-000000000001', 'parent', false, 'Nur İnce', 'nur ince', 'veli@example.com', '+905000000000', NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:04:11.090347+00'),
-	('47515441-b155-43ea-9d1b-78ef5441da53', '5eed0000-0000-4000-8000-000000000001', 'teacher', false, 'Murat Erdem', 'murat erdem', 'ogretmen@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:04:11.090347+00'),
-	('60583d4a-641c-4904-831a-aadd7e5a776c', '5eed0000-0000-4000-8000-000000000001', 'teacher', true, 'Selin Aydın', 'selin aydin', 'rehber@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:04:11.090347+00'),
-	('84b989ac-9b64-45ca-93e4-738ac2524560', '5eed0000-0000-4000-8000-000000000001', 'admin', false, 'Hülya Çetin', 'hulya cetin', 'yonetici@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:04:11.090347+00');
+	('076d8b0a-9ca7-41b4-835d-9a08f245ce33', '1b813fe8-1cfd-4acb-bd77-620c6847a853', 'admin', false, 'Pelin Ersoy', 'pelin ersoy', 'yeni@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:23:00.479643+00'),
+	('a8af73ce-8256-455a-ae55-5fae536b4a3a', '5eed0000-0000-4000-8000-000000000001', 'student', false, 'Deniz İnce', 'deniz ince', 'ogrenci@example.com', NULL, '361a8db7-4928-4115-878a-d1765f20a1f2', '164', 'LGS', NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:23:00.479643+00'),
+	('08a86984-7516-435d-a02b-0972697b1758', '5eed0000-0000-4000-8000-000000000001', 'student', false, 'Ünal Şahin', 'unal sahin', 'yks@example.com', NULL, '638fdc30-090e-4c0b-91ed-c8ba0c48da58', '638', 'YKS', 'SAY', 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:23:00.479643+00'),
+	('fe6d6fb1-73b3-4f49-b8a9-e6b6e4e2a7d9', '5eed0000-0000-4000-8000-000000000001', 'parent', false, 'Nur İnce', 'nur ince', 'veli@example.com', '+905000000000', NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:23:00.479643+00'),
+	('58a8aed1-d5c1-4a03-9515-9a1b9f590514', '5eed0000-0000-4000-8000-000000000001', 'teacher', false, 'Murat Erdem', 'murat erdem', 'ogretmen@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:23:00.479643+00'),
+	('6c22954c-eea9-4a88-874d-c4b1bb432818', '5eed0000-0000-4000-8000-000000000001', 'teacher', true, 'Selin Aydın', 'selin aydin', 'rehber@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:23:00.479643+00'),
+	('60b78592-4ae0-46d3-a9e0-8a4464dc862e', '5eed0000-0000-4000-8000-000000000001', 'admin', false, 'Hülya Çetin', 'hulya cetin', 'yonetici@example.com', NULL, NULL, NULL, NULL, NULL, 'tr', true, '2027-01-08 09:00:00+00', NULL, '2027-01-08 10:23:00.479643+00');
 
 
 --
@@ -4639,7 +4639,7 @@ ALTER TABLE ONLY public.result_scores
 --
 
 ALTER TABLE ONLY public.result_subjects
-    ADD CONSTRAINT result_subjects_pk PRIMARY KEY (student_id, exam_id, subject_id);
+    ADD CONSTRAINT result_subjects_pk PRIMARY KEY (student_id, exam_id, subject_id, institution_id);
 
 
 --
@@ -4917,6 +4917,13 @@ CREATE INDEX deletion_requests_institution_index ON public.deletion_requests USI
 
 
 --
+-- Name: exam_averages_class_index; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX exam_averages_class_index ON public.exam_averages USING btree (institution_id, class_id);
+
+
+--
 -- Name: exam_results_class_index; Type: INDEX; Schema: public; Owner: -
 --
 
@@ -5124,6 +5131,13 @@ CREATE INDEX report_cards_term_index ON public.report_cards USING btree (term_id
 --
 
 CREATE INDEX result_subjects_section_index ON public.result_subjects USING btree (exam_id, subject_id, student_id);
+
+
+--
+-- Name: result_topics_topic_index; Type: INDEX; Schema: public; Owner: -
+--
+
+CREATE INDEX result_topics_topic_index ON public.result_topics USING btree (topic_id);
 
 
 --
@@ -5866,19 +5880,11 @@ ALTER TABLE ONLY public.result_subjects
 
 
 --
--- Name: result_topics result_topics_result_fk; Type: FK CONSTRAINT; Schema: public; Owner: -
---
-
-ALTER TABLE ONLY public.result_topics
-    ADD CONSTRAINT result_topics_result_fk FOREIGN KEY (student_id, exam_id, institution_id) REFERENCES public.exam_results(student_id, exam_id, institution_id) ON DELETE CASCADE;
-
-
---
 -- Name: result_topics result_topics_subject_fk; Type: FK CONSTRAINT; Schema: public; Owner: -
 --
 
 ALTER TABLE ONLY public.result_topics
-    ADD CONSTRAINT result_topics_subject_fk FOREIGN KEY (student_id, exam_id, subject_id) REFERENCES public.result_subjects(student_id, exam_id, subject_id) ON DELETE CASCADE;
+    ADD CONSTRAINT result_topics_subject_fk FOREIGN KEY (student_id, exam_id, subject_id, institution_id) REFERENCES public.result_subjects(student_id, exam_id, subject_id, institution_id) ON DELETE CASCADE;
 
 
 --

@@ -3,7 +3,7 @@
  * belong to another class of the same institution, and `foreign*` users to another institution.
  */
 export const STUDENTS = ['student', 'classmate', 'unrelatedStudent', 'foreignStudent'] as const;
-export const PARENTS = ['parent', 'unrelatedParent', 'foreignParent'] as const;
+const PARENTS = ['parent', 'unrelatedParent', 'foreignParent'] as const;
 export const TEACHERS = ['teacher', 'guidanceTeacher', 'unrelatedTeacher', 'foreignTeacher'] as const;
 export const ADMINS = ['admin', 'foreignAdmin'] as const;
 export const SIGNED_IN_USERS = [...STUDENTS, ...PARENTS, ...TEACHERS, ...ADMINS] as const;

@@ -122,6 +122,18 @@ describe('importing again', () => {
     expect((await getResult(examId, '164')).body.subjects).toMatchObject([{ net: 10 }, { net: 15 }]);
   });
 
+  test('keeps an LGS session for which the file has only zeros', async () => {
+    const examId = await createExamWithResult();
+    await importResults(examId, 'No,TÜR D,TÜR Y,MAT D,MAT Y\n164,0,0,16,3\n201,0,0,9,0');
+    expect((await getResult(examId, '164')).body.subjects).toMatchObject([{ net: 10 }, { net: 15 }]);
+  });
+
+  test('removes an LGS session that only other students of the file took', async () => {
+    const examId = await createExamWithResult();
+    await importResults(examId, 'No,TÜR D,TÜR Y,MAT D,MAT Y\n164,0,0,16,3\n201,5,0,9,0');
+    expect((await getResult(examId, '164')).body.subjects).toMatchObject([{ subjectId: 'lgs_math' }]);
+  });
+
   test('keeps the topic rows that still fit', async () => {
     const examId = await createExamWithResult();
     await importResults(examId, createMathFile('16,3'));

@@ -25,8 +25,14 @@ function readAverageNet(table: Table, exam: StoredExam, subjectId: string): numb
 }
 
 /** Stores the publisher's average over all participants, for the sections that the file gives it for. */
-export async function saveGeneralAverages(db: Database, exam: StoredExam, table: Table): Promise<void> {
+export async function saveGeneralAverages(
+  db: Database,
+  exam: StoredExam,
+  table: Table,
+  skippedSubjectIds: string[],
+): Promise<void> {
   for (const { subjectId, questionCount } of exam.sections) {
+    if (skippedSubjectIds.includes(subjectId)) continue;
     const generalAverageNet = readAverageNet(table, exam, subjectId);
     if (generalAverageNet === null || Math.abs(generalAverageNet) > questionCount) continue;
     await db

@@ -11,6 +11,7 @@ import { saveGeneralAverages } from './generalAverages';
 import { importResultRecords } from './importResultRecords';
 import { readStudentRows } from './readStudentRows';
 import { readTopicRows } from './readTopicRows';
+import { listOtherSessionSubjectIds, removeSubjects } from './sessionFiles';
 
 export async function importResultGrid(
   transaction: UserTransaction,
@@ -31,7 +32,11 @@ export async function importResultGrid(
   const source = table.columnsByField.topic
     ? await readTopicRows(table, exam, await listTopicNames(transaction))
     : await readStudentRows(table, exam);
-  const outcome = await importResultRecords(transaction, exam, source, options);
-  if (!options.dryRun && outcome.importedCount > 0) await saveGeneralAverages(db, exam, table);
+  const skippedSubjectIds = listOtherSessionSubjectIds(exam, source.records);
+  const records = source.records.map((record) => removeSubjects(record, skippedSubjectIds));
+
+  const outcome = await importResultRecords(transaction, exam, { ...source, records }, options);
+  if (!options.dryRun && outcome.importedCount > 0)
+    await saveGeneralAverages(db, exam, table, skippedSubjectIds);
   return { ...outcome, table: summary };
 }

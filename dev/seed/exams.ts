@@ -6,7 +6,8 @@ import { calculateTotalNet, countQuestions, sumAnswerCounts } from '@netrota/cor
 import { isInStudyField, type SubjectCounts } from '@netrota/core/domain/takenSections';
 import { exams } from '../../apps/server/src/db/schema/exams';
 import { getExam, type StoredExam } from '../../apps/server/src/modules/exams/queries';
-import { saveResults, type StudentResult } from '../../apps/server/src/modules/exams/saveResults';
+import type { StudentResult } from '../../apps/server/src/modules/exams/resultRows';
+import { saveResults } from '../../apps/server/src/modules/exams/saveResults';
 import { createExam } from '../../apps/server/src/modules/exams/service';
 import type { UserRow } from '../../apps/server/src/modules/users/insertUsers';
 import { pickCyclically } from './names';

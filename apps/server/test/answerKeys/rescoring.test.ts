@@ -28,6 +28,11 @@ describe('a corrected answer', () => {
     const exam = await createScoredExam({ 164: 'ABCD' });
     await exam.saveKey(CORRECTED_KEY, '?dryRun=true');
     expect(await exam.getKey()).toEqual([createMathSection()]);
+  });
+
+  test('changes no result in a preview', async () => {
+    const exam = await createScoredExam({ 164: 'ABCD' });
+    await exam.saveKey(CORRECTED_KEY, '?dryRun=true');
     expect(await exam.getSubjects('164')).toMatchObject([{ correct: 4 }]);
   });
 
@@ -38,6 +43,14 @@ describe('a corrected answer', () => {
       164: { totalNet: 2.67, topics: { lgs_math_exponents: { correct: 3, wrong: 1 } } },
       201: { totalNet: 4, topics: { lgs_math_exponents: { correct: 4, wrong: 0 } } },
     });
+  });
+
+  test("keeps the result's other sections", async () => {
+    const turkishSection = createKeySection('lgs_turkish', 'AA');
+    const exam = await createKeyedExam([turkishSection, createMathSection()]);
+    await exam.importSheets(formatLine({ 10: '00164', 50: 'A', 51: 'AA', 131: 'ABCD' }));
+    await exam.saveKey([turkishSection, ...CORRECTED_KEY]);
+    expect(await exam.getSubjects('164')).toMatchObject([{ correct: 2 }, { correct: 3 }]);
   });
 
   test('leaves a result without marks as it is, and reports it', async () => {

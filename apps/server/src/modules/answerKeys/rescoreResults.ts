@@ -5,7 +5,7 @@ import { findMissingKeyPart, scoreSheet, type SectionMarks } from '@netrota/core
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { ApiError } from '../../http/ApiError';
 import type { StoredExam } from '../exams/queries';
-import type { StudentResult } from '../exams/saveResults';
+import { selectTakenCounts, type StudentResult } from '../exams/resultRows';
 import { getStoredResults } from '../exams/storedResults';
 import { listCandidates, type Candidate } from '../imports/matching/listCandidates';
 import { previewResult } from '../imports/results/previewResult';
@@ -17,6 +17,8 @@ const STUDENTS_PER_BATCH = 250;
 interface RescoredResult {
   result: StudentResult;
   change: ResultChange;
+  /** The sections whose counts or topic rows differ from the stored ones. */
+  changedSubjectIds: string[];
 }
 
 function assertKeyCoversMarks(key: KeySection[], sectionMarks: SectionMarks): void {
@@ -50,15 +52,20 @@ async function rescoreBatch(
     if (!marks) return [];
     const stored = storedResults[student.id];
     const scored = scoreSheet(marks, key, exam.type);
-    if (marks.every(({ subjectId }) => isSectionEqual(subjectId, stored, scored))) return [];
     const result = {
       student,
       marks,
       subjects: [...scored.subjects, ...differenceBy(stored?.subjects ?? [], marks, (row) => row.subjectId)],
       topics: [...scored.topics, ...differenceBy(stored?.topics ?? [], marks, (row) => row.subjectId)],
     };
+    const counts = selectTakenCounts(exam, result);
+    const changedSubjectIds = exam.sections
+      .map(({ subjectId }) => subjectId)
+      .filter((subjectId) => !isSectionEqual(subjectId, stored, counts));
+    if (changedSubjectIds.length === 0) return [];
     // Topic rows follow the key, so none of them is lost data.
-    return { result, change: { student, ...previewResult(exam, result, stored), droppedTopics: [] } };
+    const change = { student, ...previewResult(exam, result, stored), droppedTopics: [] };
+    return { result, change, changedSubjectIds };
   });
 }
 

@@ -1,5 +1,5 @@
 import { and, countDistinct, eq, sql, type SQL } from 'drizzle-orm';
-import { isEqual } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 import type { Rescoring } from '@netrota/core/api/answerKeys';
 import { countScoredQuestions, findBySubject, type KeySection } from '@netrota/core/domain/answerKey';
 import { findKeyProblem } from '@netrota/core/domain/answerKeyValidation';
@@ -98,7 +98,9 @@ export async function saveKey(
     await replaceStoredKey(db, exam, key);
     for (const section of resizedSections) await resizeSection(db, exam.id, section);
     const results = rescoredResults.map(({ result }) => result);
-    if (results.length > 0) await saveResults(transaction, await getExam(db, exam.id), results);
+    const changedSubjectIds = uniq(rescoredResults.flatMap((rescored) => rescored.changedSubjectIds));
+    if (results.length > 0)
+      await saveResults(transaction, await getExam(db, exam.id), results, changedSubjectIds);
   }
   return {
     changes: rescoredResults

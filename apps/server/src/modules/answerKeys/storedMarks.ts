@@ -27,7 +27,7 @@ export function storeMarks(db: Database, rows: (typeof resultMarks.$inferInsert)
 }
 
 function serializeSection({ subjects = [], topics = [] }: Partial<ResultCounts>, subjectId: string): string {
-  return [...subjects.map((subject) => ({ ...subject, topicId: '' })), ...topics]
+  return [...subjects.map((subject) => ({ topicId: '', ...subject })), ...topics]
     .filter((row) => row.subjectId === subjectId)
     .map(({ topicId, correct, wrong, blank }) => `${topicId} ${correct} ${wrong} ${blank}`)
     .sort()

@@ -5,7 +5,7 @@ import { calculateTotalNet } from '@netrota/core/domain/net';
 import type { ResultCounts } from '@netrota/core/domain/resultValidation';
 import { selectTakenSections, type SubjectCounts } from '@netrota/core/domain/takenSections';
 import type { StoredExam } from '../../exams/queries';
-import type { StudentResult } from '../../exams/saveResults';
+import type { StudentResult } from '../../exams/resultRows';
 
 function listChangedSubjects(
   exam: StoredExam,

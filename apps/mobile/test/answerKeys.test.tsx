@@ -65,6 +65,12 @@ describe('the key editor', () => {
     expect(await saveQuestions(server)).toMatchObject([{ answer: 'C' }, { answer: 'D' }]);
   });
 
+  test('leaves a gap for a Turkish letter among the typed answers', async () => {
+    await renderScreen(createServer([]), 'AnswerKey', { examId: EXAM.id });
+    await fillField('Type or paste the answers of booklet A', 'çD');
+    expect(screen.getByRole('radio', { name: 'Question 2: D' })).toBeChecked();
+  });
+
   test('names the question whose answer is missing', async () => {
     await renderScreen(createServer([]), 'AnswerKey', { examId: EXAM.id });
     await pressControl('radio', 'Question 1: B');

@@ -36,7 +36,7 @@ export function formatAnswerText({ questions }: KeySection): string {
 
 /** Spaces, digits and punctuation are skipped. Any other letter leaves a gap, so later answers keep their position. */
 export function applyAnswerText(section: KeySection, text: string, options: AnswerOption[]): KeySection {
-  const letters = text.toUpperCase().replace(/\d+\s*-?|[^A-Z-]/g, '');
+  const letters = text.toUpperCase().replace(/\d+\s*-?|[^\p{L}-]/gu, '');
   const questions = section.questions.map((question, index) => ({
     ...question,
     answer: options.find((option) => option === letters[index]) ?? null,

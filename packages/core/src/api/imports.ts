@@ -12,6 +12,7 @@ import {
   tableSummarySchema,
   XLSX_MIME_TYPE,
 } from './importSchemas';
+import { countsSchema } from './results';
 import { defineRoute } from './route';
 import { nameSchema } from './schemas';
 
@@ -23,8 +24,6 @@ export const importErrorStatuses = {
   unresolved_columns: 400,
   spreadsheet_too_large: 413,
 } as const;
-
-const countsSchema = z.object({ correct: z.number(), wrong: z.number(), blank: z.number() });
 
 const resultPreviewSchema = matchedRowSchema.extend({
   totalNet: z.number(),

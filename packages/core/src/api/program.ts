@@ -102,15 +102,13 @@ const studyProgramSchema = z.object({
 });
 export type StudyProgram = z.output<typeof studyProgramSchema>;
 
-const weekCompletionSchema = z.object({
+const classProgramSchema = z.object({
   studentId: z.string(),
+  fullName: z.string(),
   taskCount: z.number().describe('0 for a student without a program'),
   doneCount: z.number(),
   missedCount: z.number(),
 });
-export type WeekCompletion = z.output<typeof weekCompletionSchema>;
-
-const classProgramSchema = weekCompletionSchema.extend({ fullName: z.string() });
 export type ClassProgram = z.output<typeof classProgramSchema>;
 
 export const programSummarySchema = z.object({

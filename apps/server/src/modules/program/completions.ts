@@ -1,5 +1,5 @@
 import { count, eq, sql } from 'drizzle-orm';
-import type { ClassProgram, WeekCompletion } from '@netrota/core/api/program';
+import type { ClassProgram } from '@netrota/core/api/program';
 import { getTurkeyDate } from '@netrota/core/domain/dates';
 import type { UserTransaction } from '../../db/runUserTransaction';
 import { programTasks, taskProgress } from '../../db/schema/program';
@@ -9,12 +9,13 @@ import { isTaskInWeek } from './queries';
 
 const EMPTY_COMPLETION = { taskCount: 0, doneCount: 0, missedCount: 0 };
 
-/** Adds the week's task counts to each of `students`, with one query. */
-export async function addWeekCompletions<Row extends { studentId: string }>(
+export async function listClassPrograms(
   { db, now }: UserTransaction,
-  students: readonly Row[],
+  classId: string,
   weekStart: string,
-): Promise<(Row & WeekCompletion)[]> {
+): Promise<ClassProgram[]> {
+  await getVisibleClass(db, classId);
+  const students = await listRosterStudents(db, classId);
   const studentIds = students.map((student) => student.studentId);
   const isDone = sql`${taskProgress.status} is not distinct from 'done'`;
   const completions = await db
@@ -36,14 +37,4 @@ export async function addWeekCompletions<Row extends { studentId: string }>(
     ...student,
     ...(completionsByStudentId.get(student.studentId) ?? EMPTY_COMPLETION),
   }));
-}
-
-export async function listClassPrograms(
-  transaction: UserTransaction,
-  classId: string,
-  weekStart: string,
-): Promise<ClassProgram[]> {
-  const { db } = transaction;
-  await getVisibleClass(db, classId);
-  return addWeekCompletions(transaction, await listRosterStudents(db, classId), weekStart);
 }

@@ -13,6 +13,7 @@ import { QueryView } from '../../../components/states/QueryView';
 import { useInstitution } from '../../../hooks/queries/useInstitution';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useToday } from '../../../hooks/useTurkeyClock';
+import { containsDate } from '../../institution/terms/containsDate';
 
 export function TermChooser({ onChoose }: { onChoose: (term: Term) => void }): ReactNode {
   const { t } = useTranslation('imports');
@@ -21,7 +22,7 @@ export function TermChooser({ onChoose }: { onChoose: (term: Term) => void }): R
   const institutionQuery = useInstitution();
 
   function renderTerm(term: Term): ReactNode {
-    const isCurrent = term.startDate <= today && today <= term.endDate;
+    const isCurrent = containsDate(term, today);
     return (
       <ListRow
         title={term.name}

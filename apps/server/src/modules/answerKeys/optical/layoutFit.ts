@@ -6,13 +6,13 @@ import type { SectionSpan, SheetFormat } from './createSheetFormat';
 const MIN_TRUNCATION_LINE_COUNT = 5;
 const MAJORITY_SAMPLE_SIZE = 1000;
 
-function holdsForMost(lines: string[], predicate: (line: string) => boolean): boolean {
+function isTrueForMostLines(lines: string[], predicate: (line: string) => boolean): boolean {
   const sampleLines = lines.slice(0, MAJORITY_SAMPLE_SIZE);
   return sampleLines.filter(predicate).length > sampleLines.length / 2;
 }
 
 /** The span's text in the first line that has any, or `''`. */
-function findContent(lines: string[], span: Span): string {
+function findSpanText(lines: string[], span: Span): string {
   return readSpan(lines.find((line) => readSpan(line, span).trim() !== '') ?? '', span);
 }
 
@@ -20,7 +20,7 @@ function findContent(lines: string[], span: Span): string {
 export function selectAttendedSections(lines: string[], { sections, examType }: SheetFormat): SectionSpan[] {
   const pooledSheet = sections.map((section) => ({
     subjectId: section.subjectId,
-    marks: findContent(lines, section),
+    marks: findSpanText(lines, section),
   }));
   const subjectIds = listAttendedSubjectIds(pooledSheet, examType);
   return sections.filter(({ subjectId }) => subjectIds.includes(subjectId));
@@ -38,14 +38,14 @@ function hasInvalidCharacter(line: string, format: SheetFormat): boolean {
 function isShifted(lines: string[], { sections, formSpans, invalidMarkPattern }: SheetFormat): boolean {
   function hasUnreadMarks(offset: number): boolean {
     if (formSpans.some((span) => containsOffset(span, offset))) return false;
-    return holdsForMost(
+    return isTrueForMostLines(
       lines,
       (line) => line.charAt(offset).trim() !== '' && !invalidMarkPattern.test(line.charAt(offset)),
     );
   }
   const hasEmptyLastColumn = (section: Span): boolean =>
-    findContent(lines, section) !== '' &&
-    findContent(lines, { offset: getSpanEnd(section) - 1, length: 1 }) === '';
+    findSpanText(lines, section) !== '' &&
+    findSpanText(lines, { offset: getSpanEnd(section) - 1, length: 1 }) === '';
 
   if (sections.some((section) => hasUnreadMarks(getSpanEnd(section)))) return true;
   // A letter before a section can also be a field that the layout omits, such as the class.
@@ -54,9 +54,9 @@ function isShifted(lines: string[], { sections, formSpans, invalidMarkPattern }:
 
 /** Returns the reason why `lines` cannot be the output of the form that `format` describes, or `null`. */
 export function findLayoutMismatch(lines: string[], format: SheetFormat): string | null {
-  if (holdsForMost(lines, (line) => hasInvalidCharacter(line, format)))
+  if (isTrueForMostLines(lines, (line) => hasInvalidCharacter(line, format)))
     return 'most lines have invalid characters';
-  if (format.sections.every((section) => findContent(lines, section) === '')) return 'no line has a mark';
+  if (format.sections.every((section) => findSpanText(lines, section) === '')) return 'no line has a mark';
   if (isShifted(lines, format)) return 'most lines have marks outside the sections';
   const unreachedSection = selectAttendedSections(lines, format).find(({ offset }) =>
     lines.every((line) => line.length <= offset),

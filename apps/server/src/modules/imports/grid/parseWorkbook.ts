@@ -8,7 +8,7 @@ import { createGridRow, createGridSizeError, type GridRow } from './grid';
 const EMPTY_CELL = /<c r="[^<>]*\/>/g;
 const EMPTY_ROW = /<row r="[^<>]*(\/>|><\/row>)/g;
 // A column from AAA or a row from 1,000,000 on. The reader would allocate every cell before it.
-const DISTANT_CELL = /<c r="([A-Z]{3}|[A-Z]+\d{7})/;
+const OUT_OF_RANGE_CELL = /<c r="([A-Z]{3}|[A-Z]+\d{7})/;
 
 function unzipXmlEntries(bytes: Uint8Array): Unzipped {
   let unpackedBytes = 0;
@@ -29,7 +29,7 @@ function unzipXmlEntries(bytes: Uint8Array): Unzipped {
 /** A sheet that is formatted down to its last row has a million elements without a value. */
 function removeEmptyRows(entry: Uint8Array): Uint8Array {
   const xml = strFromU8(entry).replace(EMPTY_CELL, '').replace(EMPTY_ROW, '');
-  if (DISTANT_CELL.test(xml)) throw createGridSizeError();
+  if (OUT_OF_RANGE_CELL.test(xml)) throw createGridSizeError();
   return strToU8(xml);
 }
 

@@ -1,10 +1,11 @@
 import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import { LIGHT_COLORS } from '@netrota/core/domain/lightColors';
 import type { Download } from '../../../http/registerDownloadRoute';
 
 const MIN_COLUMN_WIDTH = 13;
 const HEADER_STYLE = {
   fontWeight: 'bold',
-  backgroundColor: '#FFF9C4',
+  backgroundColor: LIGHT_COLORS.highlightFill,
   alignVertical: 'center',
   wrap: true,
   height: 48,

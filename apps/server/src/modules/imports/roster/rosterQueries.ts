@@ -1,4 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../../db/acquireAdvisoryLock';
 import { insertRows } from '../../../db/insertRows';
 import type { Database } from '../../../db/pools';
 import { classes, parentChildren, users } from '../../../db/schema/people';
@@ -30,7 +31,7 @@ export async function lockRoster(
   institutionId: string,
   emails: string[],
 ): Promise<StoredRoster> {
-  await db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`roster:${institutionId}`}, 0))`);
+  await acquireAdvisoryLock(db, `roster:${institutionId}`);
   const taken = await db.execute<{ email: string }>(
     sql`select app.find_taken_emails(${sql.param(emails)}) as email`,
   );

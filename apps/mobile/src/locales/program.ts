@@ -97,7 +97,7 @@ export const program = defineTranslations({
       selectWithoutProgram: 'Programı olmayanlar',
       studentCount: '{{count}} öğrenci',
       notice:
-        'Seçtiğiniz {{count}} öğrencinin bu haftaki görevleri ve işaretlemeleri bu programla değiştirilir.',
+        'Seçtiğiniz {{count}} öğrencinin bu haftaki görevleri bu programla değiştirilir. Yalnızca aynı kalan görevlerin işaretleri korunur.',
       save: '{{count}} öğrenci için kaydet',
     },
     conflict: {
@@ -215,8 +215,10 @@ export const program = defineTranslations({
       selectWithoutProgram: 'Without a program',
       studentCount: '{{count}} students',
       studentCount_one: '{{count}} student',
-      notice: "This program replaces the week's tasks and ticks of {{count}} other students.",
-      notice_one: "This program replaces the week's tasks and ticks of {{count}} other student.",
+      notice:
+        "This program replaces the week's tasks of {{count}} other students. Only unchanged tasks keep their ticks.",
+      notice_one:
+        "This program replaces the week's tasks of {{count}} other student. Only unchanged tasks keep their ticks.",
       save: 'Save for {{count}} students',
     },
     conflict: {

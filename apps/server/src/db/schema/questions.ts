@@ -58,10 +58,7 @@ export const questions = pgTable(
       'questions_correct_index',
       sql`${table.correctIndex} between 0 and cardinality(${table.options}) - 1`,
     ),
-    allowCommand(
-      'select',
-      sql`${hasRole('teacher')} and ${isOwnInstitution(table.institutionId)}`,
-    ),
+    allowCommand('select', sql`${hasRole('teacher')} and ${isOwnInstitution(table.institutionId)}`),
     // The policies of topics hide those of other institutions, which the foreign key would accept.
     allowCommand(
       'all',

@@ -6,8 +6,6 @@ import { latestResultSchema } from './results';
 import { defineRoute } from './route';
 import { createPageSchema, studentParamsSchema } from './schemas';
 
-export const analyticsErrorStatuses = {} as const;
-
 const followUpReasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('decline'), examType: z.enum(EXAM_TYPES), relativeChange: z.number() }),
   z.object({ kind: z.literal('absences'), lessonCount: z.number() }),

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { accountErrorStatuses } from './account';
-import { analyticsErrorStatuses } from './analytics';
 import { answerKeyErrorStatuses } from './answerKeys';
 import { authErrorStatuses } from './auth';
 import { examErrorStatuses } from './exams';
@@ -28,7 +27,6 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
   internal_error: 500,
   ...accountErrorStatuses,
-  ...analyticsErrorStatuses,
   ...answerKeyErrorStatuses,
   ...authErrorStatuses,
   ...examErrorStatuses,

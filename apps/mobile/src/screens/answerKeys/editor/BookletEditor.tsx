@@ -59,7 +59,7 @@ export function BookletEditor({ section, onChange }: SectionEditorProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  grid: { margin: -SPACING.xs },
+  grid: { marginHorizontal: -SPACING.sm, marginVertical: -SPACING.xs },
   cell: { width: '20%', padding: SPACING.xs },
   input: { width: '100%' },
 });

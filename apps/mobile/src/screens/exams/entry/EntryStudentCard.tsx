@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Column, Row } from '../../../components/Layout';
 import { SelectSheet } from '../../../components/sheets/SelectSheet';
+import { SummaryFigure } from '../../../components/SummaryFigure';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useStudentCaption } from '../../../hooks/useStudentCaption';
@@ -49,14 +50,7 @@ export function EntryStudentCard({
               {formatStudentCaption(student)}
             </AppText>
           </Column>
-          <Column align="flex-end">
-            <AppText variant="title" color="highlight">
-              {formatNet(totalNet)}
-            </AppText>
-            <AppText variant="caption" color="onInverseMuted">
-              {t('entry.totalNet')}
-            </AppText>
-          </Column>
+          <SummaryFigure value={formatNet(totalNet)} label={t('entry.totalNet')} />
         </Row>
       </Card>
       <SelectSheet

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Exam } from '@netrota/core/api/exams';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
+import { SummaryFigure } from '../../../components/SummaryFigure';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { joinDetails } from '../../../utils/joinDetails';
 import { ExamStatusBadge } from '../ExamRow';
@@ -36,14 +37,7 @@ export function ExamSummaryCard({
           >{`/ ${t('resultCount', { count: participantCount })}`}</AppText>
         </Row>
         {exam.averageNet !== null && (
-          <Column align="flex-end">
-            <AppText variant="heading" color="highlight">
-              {formatNet(exam.averageNet)}
-            </AppText>
-            <AppText variant="caption" color="onInverseMuted">
-              {t('detail.averageNet')}
-            </AppText>
-          </Column>
+          <SummaryFigure value={formatNet(exam.averageNet)} label={t('detail.averageNet')} />
         )}
       </Row>
     </Card>

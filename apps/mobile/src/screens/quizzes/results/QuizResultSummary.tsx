@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { AuthoredQuiz } from '@netrota/core/api/quizSchemas';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
-import { Column, Row } from '../../../components/Layout';
+import { Row } from '../../../components/Layout';
+import { SummaryFigure } from '../../../components/SummaryFigure';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useQuizCaption } from '../useQuizCaption';
 
@@ -35,14 +36,7 @@ export function QuizResultSummary({ quiz }: { quiz: AuthoredQuiz }): ReactNode {
           participation
         )}
         {quiz.averageScore !== null && (
-          <Column align="flex-end">
-            <AppText variant="title" color="highlight">
-              {formatNumber(quiz.averageScore)}
-            </AppText>
-            <AppText variant="caption" color="onInverseMuted">
-              {t('results.averageScore')}
-            </AppText>
-          </Column>
+          <SummaryFigure value={formatNumber(quiz.averageScore)} label={t('results.averageScore')} />
         )}
       </Row>
     </Card>
